@@ -1,0 +1,1 @@
+export const STRETCHING_MOTIONS = [];

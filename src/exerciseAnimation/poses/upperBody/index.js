@@ -1,0 +1,1 @@
+export const UPPER_BODY_MOTIONS = [];
