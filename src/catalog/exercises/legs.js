@@ -1,1 +1,95 @@
-export const LEG_EXERCISES = [];
+import { MET_LIGHT, MET_MODERATE } from './metClasses.js';
+
+export const LEG_EXERCISES = [
+  {
+    id: 'squat',
+    name: 'Squats',
+    met: MET_MODERATE,
+    difficulty: 1,
+    premium: false,
+    isStanding: true,
+    steps: [
+      'Stand with your feet shoulder-width apart.',
+      'Sit your hips back and down, chest lifted.',
+      'Press through your whole foot to stand.',
+    ],
+  },
+  {
+    id: 'lunge',
+    name: 'Lunges',
+    met: MET_MODERATE,
+    difficulty: 2,
+    premium: false,
+    isStanding: true,
+    steps: [
+      'Step one foot back and bend both knees.',
+      'Keep your front knee over your ankle.',
+      'Return to standing and change legs.',
+    ],
+  },
+  {
+    id: 'glute-bridge',
+    name: 'Glute bridges',
+    met: MET_LIGHT,
+    difficulty: 1,
+    premium: false,
+    steps: [
+      'Lie on your back with knees bent and feet flat.',
+      'Squeeze your glutes to lift your hips.',
+      'Pause at the top, then lower slowly.',
+    ],
+  },
+  {
+    id: 'wall-sit',
+    name: 'Wall sit',
+    met: MET_MODERATE,
+    difficulty: 2,
+    premium: false,
+    needsWall: true,
+    isStanding: true,
+    steps: [
+      'Slide down a wall until your thighs are level.',
+      'Keep your knees over your ankles.',
+      'Press your back into the wall and keep breathing.',
+    ],
+  },
+  {
+    id: 'calf-raise',
+    name: 'Calf raises',
+    met: MET_LIGHT,
+    difficulty: 1,
+    premium: false,
+    isStanding: true,
+    steps: [
+      'Stand tall with your feet hip-width apart.',
+      'Rise onto the balls of your feet.',
+      'Lower your heels slowly.',
+    ],
+  },
+  {
+    id: 'sumo-squat',
+    name: 'Sumo squats',
+    met: MET_MODERATE,
+    difficulty: 1,
+    premium: false,
+    isStanding: true,
+    steps: [
+      'Stand wide with your toes turned out.',
+      'Lower your hips, knees in line with your toes.',
+      'Squeeze your glutes to stand.',
+    ],
+  },
+  {
+    id: 'donkey-kick',
+    name: 'Donkey kicks',
+    met: MET_LIGHT,
+    difficulty: 1,
+    premium: false,
+    sideSwitch: true,
+    steps: [
+      'Start on all fours with a flat back.',
+      'Keep one knee bent and press that heel upwards.',
+      'Lower with control, hips level.',
+    ],
+  },
+];
