@@ -1,1 +1,92 @@
-export const CARDIO_EXERCISES = [];
+import { MET_MODERATE, MET_VIGOROUS } from './metClasses.js';
+
+export const CARDIO_EXERCISES = [
+  {
+    id: 'jumping-jacks',
+    name: 'Jumping jacks',
+    met: MET_VIGOROUS,
+    difficulty: 1,
+    premium: false,
+    hasJumps: true,
+    isStanding: true,
+    steps: [
+      'Jump your feet wide and swing your arms overhead.',
+      'Jump back in as you lower your arms.',
+      'Land softly on the balls of your feet.',
+    ],
+  },
+  {
+    id: 'high-knees',
+    name: 'High knees',
+    met: MET_VIGOROUS,
+    difficulty: 2,
+    premium: false,
+    hasJumps: true,
+    isStanding: true,
+    steps: ['Run on the spot, driving each knee to hip height.', 'Stay tall and pump your arms.'],
+  },
+  {
+    id: 'mountain-climber',
+    name: 'Mountain climbers',
+    met: MET_VIGOROUS,
+    difficulty: 2,
+    premium: false,
+    hasJumps: true,
+    steps: [
+      'Start in a high plank, hands under your shoulders.',
+      'Run your knees towards your chest, one at a time.',
+      'Keep your hips level with your shoulders.',
+    ],
+  },
+  {
+    id: 'march-in-place',
+    name: 'March in place',
+    met: MET_MODERATE,
+    difficulty: 1,
+    premium: false,
+    isStanding: true,
+    steps: [
+      'Stand tall and lift one knee, then the other.',
+      'Swing the opposite arm with each step.',
+    ],
+  },
+  {
+    id: 'step-jack',
+    name: 'Step jacks',
+    met: MET_MODERATE,
+    difficulty: 1,
+    premium: false,
+    isStanding: true,
+    steps: [
+      'Tap one foot out wide and raise both arms overhead.',
+      'Step back in as you lower your arms.',
+      'Alternate sides at a brisk pace.',
+    ],
+  },
+  {
+    id: 'jab-cross',
+    name: 'Jab cross',
+    met: MET_MODERATE,
+    difficulty: 1,
+    premium: false,
+    isStanding: true,
+    steps: [
+      'Stand with one foot forward, fists by your chin.',
+      'Punch with your front hand, then your back hand.',
+      'Turn your back hip in and keep your elbows soft.',
+    ],
+  },
+  {
+    id: 'hamstring-curl-step',
+    name: 'Hamstring curl steps',
+    met: MET_MODERATE,
+    difficulty: 1,
+    premium: false,
+    isStanding: true,
+    steps: [
+      'Stand wide and shift your weight from side to side.',
+      'Curl your free heel up towards your bottom.',
+      'Pull your elbows back with each curl.',
+    ],
+  },
+];
