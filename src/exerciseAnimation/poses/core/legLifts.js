@@ -1,20 +1,70 @@
 import { ARMS_FORWARD, SUPINE_POSE } from '../basePoses.js';
+import { LEGS_LOW, LEGS_TABLETOP, LEGS_VERTICAL } from './sharedPoses.js';
 
 const DEAD_BUG_REACH_POSE = {
   leftArm: { direction: [165], flexion: 4 },
   rightLeg: { direction: [10], flexion: 4, pitch: 25 },
+};
+const LEGS_HALFWAY_POSE = { legs: { direction: [46], pitch: 30 }, isEased: false };
+const TOE_TAP_POSE = { rightLeg: { direction: [4], flexion: 95, pitch: 62 } };
+const LEGS_APART_POSE = { legs: { direction: [30, 49], pitch: 35 } };
+const LEGS_CROSSED_POSE = {
+  rightLeg: { direction: [31, -30], pitch: 35 },
+  leftLeg: { direction: [20, -56], pitch: 35 },
 };
 
 export const LEG_LIFT_MOTIONS = [
   {
     id: 'dead-bug',
     hasMat: true,
+    basePose: { ...SUPINE_POSE, arms: ARMS_FORWARD, legs: LEGS_TABLETOP, durationSec: 1 },
+    keyframes: [{}, DEAD_BUG_REACH_POSE, {}, { ...DEAD_BUG_REACH_POSE, isMirrored: true }],
+  },
+  {
+    id: 'leg-raise',
+    hasMat: true,
+    basePose: { ...SUPINE_POSE, durationSec: 0.75 },
+    keyframes: [
+      { legs: { direction: [5], pitch: 30 } },
+      LEGS_HALFWAY_POSE,
+      { legs: LEGS_VERTICAL },
+      LEGS_HALFWAY_POSE,
+    ],
+  },
+  {
+    id: 'single-leg-lower',
+    hasMat: true,
+    basePose: { ...SUPINE_POSE, legs: LEGS_VERTICAL, durationSec: 1.2 },
+    keyframes: [{}, { rightLeg: LEGS_LOW }, {}, { leftLeg: LEGS_LOW }],
+  },
+  {
+    id: 'toe-tap',
+    hasMat: true,
+    basePose: { ...SUPINE_POSE, legs: LEGS_TABLETOP },
+    keyframes: [{}, TOE_TAP_POSE, {}, { ...TOE_TAP_POSE, isMirrored: true }],
+  },
+  {
+    id: 'flutter-kick',
+    hasMat: true,
     basePose: {
       ...SUPINE_POSE,
-      arms: ARMS_FORWARD,
-      legs: { direction: [45], flexion: 90, pitch: 15 },
-      durationSec: 1,
+      leftLeg: { ...LEGS_LOW, direction: [28] },
+      rightLeg: LEGS_LOW,
+      durationSec: 0.35,
     },
-    keyframes: [{}, DEAD_BUG_REACH_POSE, {}, { ...DEAD_BUG_REACH_POSE, isMirrored: true }],
+    keyframes: [{ isMirrored: true }, {}],
+  },
+  {
+    id: 'scissor-kick',
+    hasMat: true,
+    camera: { yaw: 16, pitch: 54 },
+    thumbnailKeyframeIndex: 0,
+    basePose: { ...SUPINE_POSE, durationSec: 0.5 },
+    keyframes: [
+      LEGS_APART_POSE,
+      LEGS_CROSSED_POSE,
+      LEGS_APART_POSE,
+      { ...LEGS_CROSSED_POSE, isMirrored: true },
+    ],
   },
 ];
