@@ -1,9 +1,62 @@
-import { HANDS_ON_HIPS, STANDING_POSE } from '../basePoses.js';
+import {
+  ARM_SWING_BACK,
+  ARM_SWING_FORWARD,
+  HANDS_CLASPED,
+  HANDS_ON_HIPS,
+  STANDING_POSE,
+} from '../basePoses.js';
 
 const REVERSE_LUNGE_POSE = {
   pelvisPosition: [-40, 50, 0],
   torsoRotation: [3],
   leftLeg: { target: [-92, 0, 10], pitch: 72 },
+};
+const RIGHT_REVERSE_LUNGE_POSE = { ...REVERSE_LUNGE_POSE, isMirrored: true };
+const FORWARD_LUNGE_POSE = {
+  pelvisPosition: [58, 50, 0],
+  torsoRotation: [3],
+  leftLeg: { target: [12, 0, 12], pitch: 72 },
+  rightLeg: { target: [108, 0, 12] },
+};
+const FORWARD_CONTACT_POSE = {
+  ...FORWARD_LUNGE_POSE,
+  pelvisPosition: [49, 72, 0],
+  leftLeg: { target: [12, 0, 12], pitch: 42 },
+  isEased: false,
+};
+const FORWARD_LUNGE_KEYFRAMES = [
+  { arcHeight: 6, durationSec: 0.65 },
+  FORWARD_CONTACT_POSE,
+  FORWARD_LUNGE_POSE,
+  { ...FORWARD_CONTACT_POSE, arcHeight: 6, durationSec: 0.65 },
+];
+const ARM_SWING_POSE = { leftArm: ARM_SWING_FORWARD, rightArm: ARM_SWING_BACK };
+const MID_SWING_POSE = {
+  pelvisPosition: [0, 89, 0],
+  rightLeg: { target: [8, 14, 12], pitch: 30 },
+  arcHeight: 6,
+  isEased: false,
+};
+const KNEE_RAISED_POSE = { rightLeg: { direction: [30], flexion: 105, pitch: 10 }, isEased: false };
+const CURTSY_POSE = {
+  pelvisPosition: [-18, 60, 7],
+  torsoRotation: [18, 3],
+  headRotation: [-12, -3],
+  rightLeg: { ...STANDING_POSE.legs, swivel: 8 },
+  leftLeg: { target: [-46, 0, -52], pitch: 58, yaw: 50 },
+};
+const CURTSY_STEP_POSE = {
+  pelvisPosition: [-7, 83, 8],
+  torsoRotation: [10],
+  leftLeg: { target: [-40, 8, -6], pitch: 50 },
+  isEased: false,
+};
+const CURTSY_KEYFRAMES = [{}, CURTSY_STEP_POSE, CURTSY_POSE, CURTSY_STEP_POSE];
+const LATERAL_LUNGE_POSE = {
+  pelvisPosition: [-18, 58, 21],
+  torsoRotation: [32],
+  spineRotation: [-8],
+  headRotation: [-18],
 };
 
 export const LUNGE_MOTIONS = [
@@ -11,5 +64,85 @@ export const LUNGE_MOTIONS = [
     id: 'lunge',
     basePose: { ...STANDING_POSE, arms: HANDS_ON_HIPS, arcHeight: 11, durationSec: 1 },
     keyframes: [{}, REVERSE_LUNGE_POSE, {}, { ...REVERSE_LUNGE_POSE, isMirrored: true }],
+  },
+  {
+    id: 'forward-lunge',
+    camera: { yaw: 30 },
+    thumbnailKeyframeIndex: 2,
+    basePose: { ...STANDING_POSE, arms: HANDS_CLASPED, durationSec: 0.5 },
+    keyframes: [
+      ...FORWARD_LUNGE_KEYFRAMES,
+      ...FORWARD_LUNGE_KEYFRAMES.map((keyframe) => ({ ...keyframe, isMirrored: true })),
+    ],
+  },
+  {
+    id: 'split-squat',
+    camera: { yaw: 8 },
+    thumbnailKeyframeIndex: 0,
+    basePose: { ...STANDING_POSE, torsoRotation: [3], arms: HANDS_ON_HIPS, durationSec: 1.1 },
+    keyframes: [
+      { pelvisPosition: [-35, 80, 0], rightLeg: { target: [-82, 0, 10], pitch: 52 } },
+      { pelvisPosition: [-36, 51, 0], rightLeg: { target: [-82, 0, 10], pitch: 74 } },
+    ],
+  },
+  {
+    id: 'lateral-lunge',
+    camera: { yaw: 86 },
+    basePose: {
+      pelvisPosition: [0, 80, 0],
+      arms: HANDS_CLASPED,
+      legs: { target: [11, 0, 52], yaw: 20, swivel: 20 },
+      durationSec: 0.9,
+    },
+    keyframes: [{}, LATERAL_LUNGE_POSE, {}, { ...LATERAL_LUNGE_POSE, isMirrored: true }],
+  },
+  {
+    id: 'curtsy-lunge',
+    camera: { yaw: 88 },
+    thumbnailKeyframeIndex: 2,
+    basePose: { ...STANDING_POSE, arms: HANDS_CLASPED, durationSec: 0.5 },
+    keyframes: [
+      ...CURTSY_KEYFRAMES,
+      ...CURTSY_KEYFRAMES.map((keyframe) => ({ ...keyframe, isMirrored: true })),
+    ],
+  },
+  {
+    id: 'pendulum-lunge',
+    thumbnailKeyframeIndex: 3,
+    basePose: {
+      ...STANDING_POSE,
+      arms: { ...ARM_SWING_FORWARD, direction: [35] },
+      durationSec: 0.45,
+    },
+    keyframes: [
+      {
+        ...REVERSE_LUNGE_POSE,
+        ...ARM_SWING_POSE,
+        isMirrored: true,
+        arcHeight: 10,
+        durationSec: 0.85,
+      },
+      MID_SWING_POSE,
+      { ...FORWARD_CONTACT_POSE, ...ARM_SWING_POSE },
+      { ...FORWARD_LUNGE_POSE, ...ARM_SWING_POSE },
+      { ...FORWARD_CONTACT_POSE, ...ARM_SWING_POSE, arcHeight: 6 },
+      { ...MID_SWING_POSE, arcHeight: 10, durationSec: 0.85 },
+    ],
+  },
+  {
+    id: 'lunge-front-kick',
+    thumbnailKeyframeIndex: 2,
+    basePose: { ...STANDING_POSE, arms: HANDS_CLASPED },
+    keyframes: [
+      { ...RIGHT_REVERSE_LUNGE_POSE, arcHeight: 11 },
+      { ...KNEE_RAISED_POSE, durationSec: 0.25 },
+      {
+        torsoRotation: [-12],
+        spineRotation: [8],
+        rightLeg: { direction: [74], flexion: 5 },
+        durationSec: 0.3,
+      },
+      { ...KNEE_RAISED_POSE, arcHeight: 11, durationSec: 0.9 },
+    ],
   },
 ];

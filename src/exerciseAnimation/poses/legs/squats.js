@@ -1,19 +1,22 @@
-import { HANDS_CLASPED, STANDING_POSE } from '../basePoses.js';
+import { ARMS_OVERHEAD, HANDS_BEHIND_HEAD, HANDS_CLASPED, HANDS_ON_HIPS } from '../basePoses.js';
+import {
+  SIDE_LEG_RAISE_POSE,
+  SQUAT_BOTTOM_POSE,
+  SQUAT_LEGS,
+  SQUAT_STANCE_POSE,
+  SUMO_BOTTOM_POSE,
+  SUMO_LEGS,
+} from './sharedPoses.js';
 
-const SQUAT_STANCE_POSE = {
-  ...STANDING_POSE,
-  legs: { target: [12, 0, 19], yaw: 14, swivel: 10 },
-  durationSec: 1,
-};
-const SQUAT_BOTTOM_POSE = {
-  pelvisPosition: [-23, 48, 0],
-  torsoRotation: [42],
-  spineRotation: [-12],
-  headRotation: [-20],
-};
 const ARMS_COUNTERBALANCE = { direction: [120], flexion: 6 };
-const SUMO_LEGS = { target: [9, 0, 48], yaw: 45, swivel: 35 };
-const SUMO_BOTTOM_POSE = { pelvisPosition: [-10, 54, 0], torsoRotation: [14], headRotation: [-10] };
+const MID_ASCENT_POSE = {
+  pelvisPosition: [-4, 86, 0],
+  torsoRotation: [8],
+  arms: { direction: [100, 25], flexion: 8, roll: 70 },
+  isEased: false,
+};
+const LEG_LIFT_POSE = { ...SIDE_LEG_RAISE_POSE, pelvisPosition: [0, 91, -14], durationSec: 0.45 };
+const LEG_LIFT_KEYFRAMES = [SQUAT_BOTTOM_POSE, { durationSec: 0.45 }, LEG_LIFT_POSE, {}];
 
 export const SQUAT_MOTIONS = [
   {
@@ -27,5 +30,52 @@ export const SQUAT_MOTIONS = [
     camera: { yaw: 86 },
     basePose: { arms: HANDS_CLASPED, legs: SUMO_LEGS, durationSec: 1.1 },
     keyframes: [{ pelvisPosition: [0, 84, 0] }, SUMO_BOTTOM_POSE],
+  },
+  {
+    id: 'narrow-squat',
+    camera: { yaw: 52 },
+    basePose: { ...SQUAT_STANCE_POSE, arms: HANDS_ON_HIPS, legs: { target: [12, 0, 7.5] } },
+    keyframes: [{}, { ...SQUAT_BOTTOM_POSE, pelvisPosition: [-22, 54, 0] }],
+  },
+  {
+    id: 'prisoner-squat',
+    camera: { yaw: 64 },
+    basePose: {
+      ...SQUAT_STANCE_POSE,
+      arms: { ...HANDS_BEHIND_HEAD, direction: [156, -150], swivel: 88 },
+    },
+    keyframes: [{}, SQUAT_BOTTOM_POSE],
+  },
+  {
+    id: 'squat-calf-raise',
+    camera: { yaw: 38 },
+    thumbnailKeyframeIndex: 2,
+    basePose: SQUAT_STANCE_POSE,
+    keyframes: [
+      {
+        ...SQUAT_BOTTOM_POSE,
+        arms: { direction: [40, 20], flexion: 8, roll: 70 },
+        durationSec: 0.8,
+      },
+      { ...MID_ASCENT_POSE, durationSec: 0.45 },
+      {
+        pelvisPosition: [8, 96.3, 0],
+        arms: { ...ARMS_OVERHEAD, direction: [160, 88] },
+        legs: { ...SQUAT_LEGS, pitch: 44 },
+        holdSec: 0.4,
+        durationSec: 0.45,
+      },
+      MID_ASCENT_POSE,
+    ],
+  },
+  {
+    id: 'squat-side-leg-lift',
+    camera: { yaw: 74 },
+    thumbnailKeyframeIndex: 2,
+    basePose: { ...SQUAT_STANCE_POSE, arms: HANDS_CLASPED, durationSec: 0.8 },
+    keyframes: [
+      ...LEG_LIFT_KEYFRAMES,
+      ...LEG_LIFT_KEYFRAMES.map((keyframe) => ({ ...keyframe, isMirrored: true })),
+    ],
   },
 ];

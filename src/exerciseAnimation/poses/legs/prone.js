@@ -1,0 +1,22 @@
+import { PRONE_POSE } from '../basePoses.js';
+
+export const PRONE_LEG_MOTIONS = [
+  {
+    id: 'prone-hamstring-curl',
+    hasMat: true,
+    thumbnailKeyframeIndex: 2,
+    basePose: {
+      ...PRONE_POSE,
+      torsoRotation: [80],
+      spineRotation: [-28],
+      arms: { target: [68, 0, 12], fingerFlexionRatio: 1 },
+      durationSec: 0.5,
+    },
+    keyframes: [
+      { legs: { direction: [-12], flexion: 14, pitch: 45 } },
+      { legs: { direction: [-32], flexion: 56, pitch: 35 }, isEased: false },
+      { legs: { direction: [-60], flexion: 112, pitch: 25 }, holdSec: 0.2 },
+      { legs: { direction: [-32], flexion: 56, pitch: 35 }, isEased: false },
+    ],
+  },
+];

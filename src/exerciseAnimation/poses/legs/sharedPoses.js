@@ -1,0 +1,24 @@
+import { STANDING_POSE } from '../basePoses.js';
+
+// Poses that more than one family of leg motions uses.
+export const SQUAT_LEGS = { target: [12, 0, 19], yaw: 14, swivel: 10 };
+export const SUMO_LEGS = { target: [9, 0, 48], yaw: 45, swivel: 35 };
+
+export const SQUAT_STANCE_POSE = { ...STANDING_POSE, legs: SQUAT_LEGS, durationSec: 1 };
+export const SQUAT_BOTTOM_POSE = {
+  pelvisPosition: [-23, 48, 0],
+  torsoRotation: [42],
+  spineRotation: [-12],
+  headRotation: [-20],
+};
+export const SUMO_BOTTOM_POSE = {
+  pelvisPosition: [-10, 54, 0],
+  torsoRotation: [14],
+  headRotation: [-10],
+};
+export const SIDE_LEG_RAISE_POSE = {
+  pelvisPosition: [0, 91, -8],
+  torsoRotation: [0, -9],
+  spineRotation: [0, 6],
+  rightLeg: { direction: [34, 90], flexion: 2 },
+};
