@@ -1,0 +1,41 @@
+import { createTaskQueue } from 'storage/taskQueue';
+
+const FIRST_RETRY_DELAY_MS = 2000;
+const MAX_RETRY_DELAY_MS = 5 * 60 * 1000;
+
+/** Runs `task` one run at a time, and retries a failed run with exponential backoff. */
+export function createScheduler(task) {
+  const enqueueTask = createTaskQueue();
+  let queuedRun = null;
+  let retryTimeoutId = null;
+  let failureCount = 0;
+  let isStopped = false;
+
+  async function runTask() {
+    queuedRun = null;
+    clearTimeout(retryTimeoutId);
+    try {
+      if (!isStopped) await task();
+      failureCount = 0;
+      return { error: null };
+    } catch (error) {
+      const delayMs = Math.min(MAX_RETRY_DELAY_MS, FIRST_RETRY_DELAY_MS * 2 ** failureCount);
+      failureCount += 1;
+      if (!isStopped) retryTimeoutId = setTimeout(requestRun, delayMs);
+      return { error };
+    }
+  }
+
+  /** Resolves with `{ error }` of a run that starts after this call. It never rejects. */
+  function requestRun() {
+    queuedRun ??= enqueueTask(runTask);
+    return queuedRun;
+  }
+
+  function stop() {
+    isStopped = true;
+    clearTimeout(retryTimeoutId);
+  }
+
+  return { requestRun, stop };
+}
