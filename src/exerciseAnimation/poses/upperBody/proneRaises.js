@@ -1,16 +1,75 @@
 import { PRONE_POSE } from '../basePoses.js';
 
+// The shape that the arms form is only visible from above.
+const ELEVATED_CAMERA = { yaw: -24, pitch: 42 };
 const CHEST_LIFT_POSE = { spineRotation: [-20], headRotation: [-2] };
+const ARMS_W_RAISED = { direction: [100, 100], flexion: 100, swivel: 6, roll: 90 };
+const ARMS_Y_RAISED = { direction: [148, 92], flexion: 4, swivel: 55, roll: 90 };
+const ARMS_T_RAISED = { direction: [90, 102], flexion: 4, roll: 90 };
+const MID_SWEEP_POSE = { arms: { ...ARMS_T_RAISED, direction: [90, 90] }, isEased: false };
 
 export const PRONE_RAISE_MOTIONS = [
   {
     id: 'prone-w-raise',
     hasMat: true,
-    camera: { yaw: 68, pitch: 32 },
+    camera: ELEVATED_CAMERA,
     basePose: { ...PRONE_POSE, durationSec: 0.9 },
     keyframes: [
-      { arms: { direction: [100, 81], flexion: 100, swivel: -6, roll: 90 } },
-      { ...CHEST_LIFT_POSE, arms: { direction: [94, 108], flexion: 104, roll: 90 }, holdSec: 0.5 },
+      { arms: { ...ARMS_W_RAISED, direction: [104, 79], swivel: -2 } },
+      { ...CHEST_LIFT_POSE, arms: ARMS_W_RAISED, holdSec: 0.5 },
+    ],
+  },
+  {
+    id: 'prone-y-raise',
+    hasMat: true,
+    camera: ELEVATED_CAMERA,
+    basePose: { ...PRONE_POSE, durationSec: 0.9 },
+    keyframes: [
+      { arms: { ...ARMS_Y_RAISED, direction: [146, 69] } },
+      { ...CHEST_LIFT_POSE, arms: ARMS_Y_RAISED, holdSec: 0.5 },
+    ],
+  },
+  {
+    id: 'prone-t-raise',
+    hasMat: true,
+    camera: { yaw: 58, pitch: 28 },
+    basePose: { ...PRONE_POSE, durationSec: 0.9 },
+    keyframes: [
+      { arms: { ...ARMS_T_RAISED, direction: [90, 80] } },
+      { ...CHEST_LIFT_POSE, arms: ARMS_T_RAISED, holdSec: 0.5 },
+    ],
+  },
+  {
+    id: 'reverse-snow-angel',
+    hasMat: true,
+    camera: ELEVATED_CAMERA,
+    thumbnailKeyframeIndex: 0,
+    basePose: { ...PRONE_POSE, ...CHEST_LIFT_POSE },
+    keyframes: [
+      { arms: { direction: [24, 115], flexion: 4, swivel: -55, roll: 90 } },
+      MID_SWEEP_POSE,
+      { arms: { ...ARMS_Y_RAISED, direction: [164, 50] } },
+      MID_SWEEP_POSE,
+    ],
+  },
+  {
+    id: 'superman-pull',
+    hasMat: true,
+    camera: { yaw: -20, pitch: 28 },
+    basePose: {
+      ...PRONE_POSE,
+      torsoRotation: [88],
+      spineRotation: [-32],
+      legs: { direction: [-16], pitch: 55 },
+      durationSec: 1,
+    },
+    keyframes: [
+      { arms: { ...ARMS_Y_RAISED, direction: [158, 30] } },
+      {
+        spineRotation: [-38],
+        arms: { ...ARMS_W_RAISED, direction: [92, 92], flexion: 118, swivel: 14 },
+        holdSec: 0.3,
+      },
     ],
   },
 ];

@@ -17,6 +17,15 @@ const ARM_CIRCLE_DIRECTIONS = [
   [90, 102],
   [101, 97],
 ];
+const FOREARMS_LEVEL_POSE = {
+  arms: { ...ARMS_GOALPOST, direction: [88, 46], swivel: 84 },
+  isEased: false,
+};
+const ARMS_OPEN_POSE = { arms: { direction: [88, 88], flexion: 4 } };
+const ARMS_CROSSED_POSE = {
+  leftArm: { direction: [70, -42], flexion: 6 },
+  rightArm: { direction: [90, -42], flexion: 6 },
+};
 
 export const STANDING_ARM_MOTIONS = [
   {
@@ -34,6 +43,47 @@ export const STANDING_ARM_MOTIONS = [
     keyframes: [
       { arms: ARMS_GOALPOST },
       { arms: { ...ARMS_GOALPOST, direction: [170, 76], flexion: 10, swivel: 79 } },
+    ],
+  },
+  {
+    id: 'lateral-arm-raise',
+    camera: { yaw: 86 },
+    basePose: { ...STANDING_POSE, durationSec: 1 },
+    keyframes: [
+      { arms: { direction: [10, 85], flexion: 8, fingerFlexionRatio: 1 } },
+      { arms: { direction: [90, 85], flexion: 8, fingerFlexionRatio: 1 }, holdSec: 0.3 },
+    ],
+  },
+  {
+    id: 'arm-scissors',
+    camera: { yaw: 88, pitch: 16 },
+    basePose: { ...STANDING_POSE, durationSec: 0.5 },
+    keyframes: [
+      ARMS_OPEN_POSE,
+      ARMS_CROSSED_POSE,
+      ARMS_OPEN_POSE,
+      { ...ARMS_CROSSED_POSE, isMirrored: true },
+    ],
+  },
+  {
+    id: 'standing-chest-fly',
+    camera: { yaw: 42 },
+    basePose: { ...STANDING_POSE, durationSec: 0.9 },
+    keyframes: [
+      { arms: ARMS_GOALPOST },
+      { arms: { ...ARMS_GOALPOST, direction: [124, -19], swivel: -7 }, holdSec: 0.3 },
+    ],
+  },
+  {
+    id: 'scarecrow-rotation',
+    camera: { yaw: 62 },
+    thumbnailKeyframeIndex: 2,
+    basePose: { ...STANDING_POSE, durationSec: 0.55 },
+    keyframes: [
+      { arms: ARMS_GOALPOST, holdSec: 0.2 },
+      FOREARMS_LEVEL_POSE,
+      { arms: { ...ARMS_GOALPOST, direction: [52, 60], swivel: 108 } },
+      FOREARMS_LEVEL_POSE,
     ],
   },
 ];

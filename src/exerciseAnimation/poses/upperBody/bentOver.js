@@ -1,0 +1,48 @@
+import { STANDING_POSE } from '../basePoses.js';
+
+const BENT_OVER_POSE = {
+  ...STANDING_POSE,
+  pelvisPosition: [-18, 83, 0],
+  torsoRotation: [62],
+  spineRotation: [-6],
+  headRotation: [-10],
+  durationSec: 0.9,
+};
+const FISTS = { roll: 90, fingerFlexionRatio: 1 };
+const ARMS_HANGING = { ...FISTS, direction: [58], flexion: 8 };
+const MID_KICKBACK_POSE = {
+  arms: { ...FISTS, direction: [6, 90], flexion: 44, swivel: 7 },
+  isEased: false,
+};
+
+export const BENT_OVER_MOTIONS = [
+  {
+    id: 'bent-over-row',
+    camera: { yaw: 20 },
+    basePose: BENT_OVER_POSE,
+    keyframes: [
+      { arms: ARMS_HANGING },
+      { arms: { ...FISTS, direction: [14, 40], flexion: 116, swivel: 14 }, holdSec: 0.3 },
+    ],
+  },
+  {
+    id: 'bent-over-reverse-fly',
+    camera: { yaw: 58 },
+    basePose: BENT_OVER_POSE,
+    keyframes: [
+      { arms: { ...ARMS_HANGING, flexion: 20, swivel: 70 } },
+      { arms: { ...FISTS, direction: [86, 90], flexion: 20, swivel: 70 }, holdSec: 0.3 },
+    ],
+  },
+  {
+    id: 'triceps-kickback',
+    thumbnailKeyframeIndex: 2,
+    basePose: { ...BENT_OVER_POSE, durationSec: 0.4 },
+    keyframes: [
+      { arms: { ...FISTS, direction: [26, 14], flexion: 96, swivel: 7 } },
+      MID_KICKBACK_POSE,
+      { arms: { ...FISTS, direction: [21, 163], flexion: 4, swivel: 7 }, holdSec: 0.3 },
+      MID_KICKBACK_POSE,
+    ],
+  },
+];
