@@ -1,4 +1,18 @@
-import { ARMS_IN_GUARD, BOXING_STANCE_POSE } from './sharedPoses.js';
+import { alternateSides } from './alternateSides.js';
+import { ARMS_IN_GUARD, BOXING_STANCE_POSE, FIST, SQUARE_GUARD_POSE } from './sharedPoses.js';
+
+const PIVOTED_LEG = { ...SQUARE_GUARD_POSE.legs, yaw: -22, pitch: 36, swivel: 0 };
+const SPEED_BAG_ARM = { swivel: 52, fingerFlexionRatio: 1 };
+const FIST_AT_TOP = { ...SPEED_BAG_ARM, direction: [128, -18], flexion: 91 };
+const FIST_AT_FRONT = { ...SPEED_BAG_ARM, direction: [112, -15], flexion: 85 };
+const FIST_AT_BOTTOM = { ...SPEED_BAG_ARM, direction: [102, -18], flexion: 110 };
+const FIST_AT_BACK = { ...SPEED_BAG_ARM, direction: [122, -22], flexion: 117 };
+const WEAVE_POSE = {
+  pelvisPosition: [-14, 69, 12],
+  torsoRotation: [26, 12],
+  headRotation: [-20, -8],
+  isEased: false,
+};
 
 export const BOXING_MOTIONS = [
   {
@@ -27,5 +41,91 @@ export const BOXING_MOTIONS = [
         durationSec: 0.3,
       },
     ],
+  },
+  {
+    id: 'uppercuts',
+    camera: { yaw: 38 },
+    thumbnailKeyframeIndex: 3,
+    basePose: { ...SQUARE_GUARD_POSE, durationSec: 0.32 },
+    keyframes: alternateSides([
+      {
+        pelvisPosition: [-8, 77, 3],
+        torsoRotation: [16, 4, 10],
+        spineRotation: [4, 4, 10],
+        headRotation: [-12, 0, -18],
+        rightArm: { ...FIST, direction: [38, 8], flexion: 98, roll: 150 },
+        durationSec: 0.26,
+      },
+      {
+        pelvisPosition: [0, 87, -3],
+        torsoRotation: [0, 0, -18],
+        spineRotation: [0, 0, -14],
+        headRotation: [0, 0, 26],
+        rightArm: { ...FIST, direction: [116, 10], flexion: 84, roll: 170 },
+        rightLeg: PIVOTED_LEG,
+        holdSec: 0.08,
+      },
+    ]),
+  },
+  {
+    id: 'hooks',
+    camera: { yaw: 86 },
+    basePose: { ...SQUARE_GUARD_POSE, durationSec: 0.22 },
+    keyframes: alternateSides([
+      {},
+      {
+        spineRotation: [0, 0, 8],
+        headRotation: [0, 0, -8],
+        rightArm: { direction: [108, 44], flexion: 98, swivel: 52, fingerFlexionRatio: 1 },
+        durationSec: 0.18,
+        isEased: false,
+      },
+      {
+        pelvisPosition: [-1, 85, -5],
+        torsoRotation: [6, 0, -20],
+        spineRotation: [0, 0, -12],
+        headRotation: [0, 0, 26],
+        rightArm: { direction: [100, 8], flexion: 92, swivel: 92, fingerFlexionRatio: 1 },
+        rightLeg: PIVOTED_LEG,
+        holdSec: 0.1,
+        durationSec: 0.28,
+      },
+    ]),
+  },
+  {
+    id: 'speed-bag',
+    camera: { yaw: 26 },
+    thumbnailKeyframeIndex: 2,
+    basePose: { ...SQUARE_GUARD_POSE, torsoRotation: [2], durationSec: 0.13, isEased: false },
+    // One and a half circles per side, so the mirrored keyframes continue the same rotation.
+    keyframes: alternateSides([
+      { pelvisPosition: [0, 84, 0], leftArm: FIST_AT_BOTTOM, rightArm: FIST_AT_TOP },
+      { pelvisPosition: [0, 85, 4], leftArm: FIST_AT_BACK, rightArm: FIST_AT_FRONT },
+      { pelvisPosition: [0, 86, 7], leftArm: FIST_AT_TOP, rightArm: FIST_AT_BOTTOM },
+      { pelvisPosition: [0, 86.5, 8], leftArm: FIST_AT_FRONT, rightArm: FIST_AT_BACK },
+      { pelvisPosition: [0, 86, 7], leftArm: FIST_AT_BOTTOM, rightArm: FIST_AT_TOP },
+      { pelvisPosition: [0, 85, 4], leftArm: FIST_AT_BACK, rightArm: FIST_AT_FRONT },
+    ]),
+  },
+  {
+    id: 'bob-and-weave',
+    camera: { yaw: 70 },
+    thumbnailKeyframeIndex: 5,
+    basePose: {
+      arms: ARMS_IN_GUARD,
+      legs: { target: [12, 0, 32], yaw: 18, swivel: 14 },
+      durationSec: 0.26,
+    },
+    keyframes: alternateSides([
+      { pelvisPosition: [-19, 61, 0], torsoRotation: [36], headRotation: [-26], isEased: false },
+      WEAVE_POSE,
+      {
+        pelvisPosition: [-2, 83.5, 12],
+        torsoRotation: [5, 8],
+        headRotation: [0, -6],
+        holdSec: 0.1,
+      },
+      WEAVE_POSE,
+    ]),
   },
 ];
