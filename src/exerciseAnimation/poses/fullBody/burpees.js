@@ -1,4 +1,6 @@
-import { ARMS_OVERHEAD, HIGH_PLANK_POSE } from '../basePoses.js';
+import { ARMS_OVERHEAD, HANDS_CLASPED, HIGH_PLANK_POSE } from '../basePoses.js';
+import { TUCK_POSE } from '../cardio/sharedPoses.js';
+import { PUSH_UP_BOTTOM_POSE } from './sharedPoses.js';
 
 const BURPEE_BASE_POSE = { ...HIGH_PLANK_POSE, durationSec: 0.45 };
 const CROUCH_POSE = {
@@ -42,6 +44,58 @@ const SQUAT_THRUST_KEYFRAMES = [
   KICK_BACK_POSE,
   CROUCH_POSE,
 ];
+const TAKE_OFF_POSE = {
+  pelvisPosition: [-2, 95, 0],
+  torsoRotation: [4],
+  arms: { direction: [60, 10], flexion: 60 },
+  legs: { ...HALF_SQUAT_POSE.legs, pitch: 35 },
+  isEased: false,
+};
+
+const STEPPING_LEG = { direction: [46], flexion: 123, pitch: 5 };
+const MID_STEP_POSE = {
+  pelvisPosition: [-8, 57, 0],
+  torsoRotation: [91],
+  spineRotation: [8],
+  headRotation: [-18],
+  durationSec: 0.3,
+  isEased: false,
+};
+const RIGHT_STEP_POSE = { ...MID_STEP_POSE, leftLeg: CROUCH_POSE.legs, rightLeg: STEPPING_LEG };
+const LEFT_STEP_POSE = { ...MID_STEP_POSE, leftLeg: STEPPING_LEG };
+const LOW_LUNGE_POSE = {
+  pelvisPosition: [-2, 42, 0],
+  torsoRotation: [69],
+  spineRotation: [10],
+  headRotation: [-16],
+  leftLeg: CROUCH_POSE.legs,
+  durationSec: 0.3,
+};
+
+const LIFTED_LEG = { direction: [-22], flexion: 95, pitch: 25 };
+const SINGLE_LEG_CROUCH_POSE = {
+  ...CROUCH_POSE,
+  pelvisPosition: [-9, 58, 0],
+  torsoRotation: [90],
+  spineRotation: [14],
+  rightLeg: { direction: [4], flexion: 50, pitch: 25 },
+};
+const SINGLE_LEG_KICK_BACK_POSE = {
+  ...KICK_BACK_POSE,
+  rightLeg: { direction: [4], flexion: 25, pitch: 25 },
+};
+const SINGLE_LEG_SQUAT_POSE = {
+  ...HALF_SQUAT_POSE,
+  pelvisPosition: [-16, 72, -7],
+  rightLeg: LIFTED_LEG,
+};
+
+const FROG_LEGS = { target: [26, 0, 36], yaw: 28, swivel: 30 };
+const FROG_CROUCH_POSE = { ...CROUCH_POSE, pelvisPosition: [-6, 43, 0], legs: FROG_LEGS };
+const FROG_FLIGHT_POSE = {
+  ...KICK_BACK_POSE,
+  legs: { target: [-36, 10, 26], pitch: 60, swivel: 25 },
+};
 
 export const BURPEE_MOTIONS = [
   {
@@ -50,5 +104,118 @@ export const BURPEE_MOTIONS = [
     thumbnailKeyframeIndex: 6,
     basePose: BURPEE_BASE_POSE,
     keyframes: [...SQUAT_THRUST_KEYFRAMES, HALF_SQUAT_POSE, JUMP_POSE, HALF_SQUAT_POSE],
+  },
+  {
+    id: 'half-burpee',
+    thumbnailKeyframeIndex: 0,
+    hasMat: true,
+    basePose: BURPEE_BASE_POSE,
+    keyframes: [
+      { ...CROUCH_POSE, holdSec: 0.25, durationSec: 0.25 },
+      KICK_BACK_POSE,
+      PLANK_POSE,
+      KICK_BACK_POSE,
+    ],
+  },
+  {
+    id: 'step-back-burpee',
+    camera: { yaw: 28 },
+    thumbnailKeyframeIndex: 4,
+    basePose: BURPEE_BASE_POSE,
+    keyframes: [
+      {
+        pelvisPosition: [-6, 90.6, 0],
+        torsoRotation: [0],
+        arms: ARMS_OVERHEAD,
+        legs: HALF_SQUAT_POSE.legs,
+        holdSec: 0.2,
+        durationSec: 0.55,
+      },
+      { ...HALF_SQUAT_POSE, durationSec: 0.5 },
+      { ...CROUCH_POSE, durationSec: 0.3 },
+      RIGHT_STEP_POSE,
+      LOW_LUNGE_POSE,
+      LEFT_STEP_POSE,
+      { ...PLANK_POSE, durationSec: 0.3 },
+      LEFT_STEP_POSE,
+      LOW_LUNGE_POSE,
+      RIGHT_STEP_POSE,
+      CROUCH_POSE,
+      { ...HALF_SQUAT_POSE, durationSec: 0.55 },
+    ],
+  },
+  {
+    id: 'push-up-burpee',
+    camera: { yaw: 32 },
+    thumbnailKeyframeIndex: 3,
+    basePose: BURPEE_BASE_POSE,
+    keyframes: [
+      { ...CROUCH_POSE, durationSec: 0.25 },
+      KICK_BACK_POSE,
+      { ...PLANK_POSE, holdSec: 0.05, durationSec: 0.55 },
+      { ...PUSH_UP_BOTTOM_POSE, durationSec: 0.55 },
+      { ...PLANK_POSE, holdSec: 0.05 },
+      KICK_BACK_POSE,
+      CROUCH_POSE,
+      HALF_SQUAT_POSE,
+      JUMP_POSE,
+      HALF_SQUAT_POSE,
+    ],
+  },
+  {
+    id: 'tuck-jump-burpee',
+    camera: { yaw: 38 },
+
+    basePose: BURPEE_BASE_POSE,
+    keyframes: [
+      ...SQUAT_THRUST_KEYFRAMES,
+      { ...HALF_SQUAT_POSE, durationSec: 0.16 },
+      { ...TAKE_OFF_POSE, durationSec: 0.27 },
+      { ...TUCK_POSE, durationSec: 0.27 },
+      { ...TAKE_OFF_POSE, durationSec: 0.18 },
+      HALF_SQUAT_POSE,
+    ],
+  },
+  {
+    id: 'single-leg-burpee',
+    camera: { yaw: 28 },
+    thumbnailKeyframeIndex: 0,
+    basePose: BURPEE_BASE_POSE,
+    keyframes: [
+      { ...SINGLE_LEG_CROUCH_POSE, durationSec: 0.28 },
+      SINGLE_LEG_KICK_BACK_POSE,
+      { ...PLANK_POSE, rightLeg: { direction: [-20], flexion: 6, pitch: 25 } },
+      SINGLE_LEG_KICK_BACK_POSE,
+      { ...SINGLE_LEG_CROUCH_POSE, durationSec: 0.6 },
+      SINGLE_LEG_SQUAT_POSE,
+      {
+        ...JUMP_POSE,
+        pelvisPosition: [-2, 110, -7],
+        leftLeg: { direction: [0], flexion: 12, pitch: 36 },
+        rightLeg: { ...LIFTED_LEG, direction: [-36] },
+      },
+      { ...SINGLE_LEG_SQUAT_POSE, durationSec: 0.6 },
+    ],
+  },
+  {
+    id: 'frogger',
+    camera: { yaw: 44 },
+    thumbnailKeyframeIndex: 2,
+    basePose: { ...BURPEE_BASE_POSE, arms: { target: [44, 0, 16], swivel: 25 } },
+    keyframes: [
+      PLANK_POSE,
+      FROG_FLIGHT_POSE,
+      FROG_CROUCH_POSE,
+      {
+        pelvisPosition: [-5, 41, 0],
+        torsoRotation: [30],
+        headRotation: [-18],
+        arms: HANDS_CLASPED,
+        legs: FROG_LEGS,
+        holdSec: 0.2,
+      },
+      { ...FROG_CROUCH_POSE, durationSec: 0.25 },
+      FROG_FLIGHT_POSE,
+    ],
   },
 ];

@@ -1,12 +1,29 @@
-import { ARM_SWING_BACK, ARM_SWING_FORWARD, STANDING_POSE } from '../basePoses.js';
+import {
+  ARM_SWING_BACK,
+  ARM_SWING_FORWARD,
+  HANDS_BEHIND_HEAD,
+  STANDING_POSE,
+} from '../basePoses.js';
 import { alternateSides } from '../cardio/alternateSides.js';
-import { ARMS_BENT } from '../cardio/sharedPoses.js';
+import { ARMS_BENT, FIST } from '../cardio/sharedPoses.js';
 
 const REVERSE_LUNGE_POSE = {
   pelvisPosition: [-38, 51, 0],
   torsoRotation: [12],
   headRotation: [-8],
   rightLeg: { target: [-92, 0, 10], pitch: 72 },
+};
+const FORWARD_LUNGE_POSE = {
+  pelvisPosition: [62, 51, 0],
+  torsoRotation: [2],
+  leftLeg: { ...STANDING_POSE.legs, yaw: 0, pitch: 70 },
+  rightLeg: { target: [112, 0, 12] },
+};
+const KNEELING_LEG = { target: [-89, 0, 11], pitch: 78 };
+const HALF_KNEELING_POSE = {
+  pelvisPosition: [-44, 47.5, 0],
+  torsoRotation: [4],
+  rightLeg: KNEELING_LEG,
 };
 
 export const LUNGE_MOTIONS = [
@@ -32,6 +49,84 @@ export const LUNGE_MOTIONS = [
         rightArm: ARM_SWING_BACK,
         holdSec: 0.2,
         durationSec: 0.6,
+      },
+    ]),
+  },
+  {
+    id: 'lunge-twist',
+    camera: { yaw: 54 },
+    thumbnailKeyframeIndex: 2,
+    basePose: {
+      ...STANDING_POSE,
+      arms: { ...FIST, direction: [88, -15], flexion: 14 },
+      durationSec: 0.6,
+    },
+    keyframes: alternateSides([
+      { arcHeight: 10, durationSec: 0.95 },
+      FORWARD_LUNGE_POSE,
+      {
+        ...FORWARD_LUNGE_POSE,
+        torsoRotation: [2, 0, 10],
+        spineRotation: [0, 0, 72],
+        headRotation: [0, 0, 10],
+        holdSec: 0.2,
+      },
+      { ...FORWARD_LUNGE_POSE, arcHeight: 10, durationSec: 0.95 },
+    ]),
+  },
+  {
+    id: 'lunge-overhead-reach',
+    camera: { yaw: 26 },
+    basePose: { ...STANDING_POSE, arcHeight: 11, durationSec: 1.1 },
+    keyframes: alternateSides([
+      { arms: { direction: [18, 15], flexion: 12, roll: 80 } },
+      {
+        ...REVERSE_LUNGE_POSE,
+        torsoRotation: [3],
+        spineRotation: [-4],
+        arms: { direction: [168, 70], flexion: 5, roll: 80 },
+        holdSec: 0.3,
+      },
+    ]),
+  },
+  {
+    id: 'side-lunge-floor-touch',
+    camera: { yaw: 80 },
+    basePose: {
+      pelvisPosition: [0, 80, 0],
+      arms: { direction: [22, 60], flexion: 14, roll: 70 },
+      legs: { target: [11, 0, 52], yaw: 20, swivel: 20 },
+      durationSec: 0.85,
+    },
+    keyframes: alternateSides([
+      {},
+      {
+        pelvisPosition: [-22, 54, 22],
+        torsoRotation: [62, 6, 8],
+        spineRotation: [4, 0, 30],
+        headRotation: [-36, 0, -20],
+        leftArm: { direction: [66, 14], flexion: 5 },
+        rightArm: { direction: [70, 110], flexion: 12, swivel: 40 },
+        holdSec: 0.15,
+      },
+    ]),
+  },
+  {
+    id: 'surrender',
+    camera: { yaw: 38 },
+    hasMat: true,
+    thumbnailKeyframeIndex: 2,
+    basePose: { ...STANDING_POSE, arms: HANDS_BEHIND_HEAD, durationSec: 0.8 },
+    keyframes: alternateSides([
+      { holdSec: 0.2, arcHeight: 11, durationSec: 1 },
+      HALF_KNEELING_POSE,
+      { pelvisPosition: [-46, 47.5, 0], legs: KNEELING_LEG, holdSec: 0.15 },
+      {
+        ...HALF_KNEELING_POSE,
+        leftLeg: KNEELING_LEG,
+        rightLeg: STANDING_POSE.legs,
+        arcHeight: 11,
+        durationSec: 1,
       },
     ]),
   },
