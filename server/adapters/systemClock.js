@@ -1,0 +1,1 @@
+export const systemClock = { getNowMs: () => Date.now() };
