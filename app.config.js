@@ -4,8 +4,9 @@ const withoutPushEntitlement = require('./plugins/withoutPushEntitlement');
 const APPLICATION_ID = 'com.quickfire.app';
 const BRAND_COLOR = '#0056D2';
 
-if (process.env.EAS_BUILD_PROFILE === 'production' && !process.env.EXPO_PUBLIC_API_URL) {
-  throw new Error('EXPO_PUBLIC_API_URL must be set when EAS_BUILD_PROFILE is "production"');
+const buildProfile = process.env.EAS_BUILD_PROFILE;
+if (['preview', 'production'].includes(buildProfile) && !process.env.EXPO_PUBLIC_API_URL) {
+  throw new Error(`EXPO_PUBLIC_API_URL must be set when EAS_BUILD_PROFILE is "${buildProfile}"`);
 }
 
 function listGoogleSignInPlugins() {
@@ -41,6 +42,7 @@ module.exports = {
       'android.permission.health.WRITE_EXERCISE',
     ],
     blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_CONTACTS',
     ],
