@@ -5,6 +5,7 @@ import { scheduleCleanup } from './cleanup.js';
 import { handleError, handleUnknownRoute } from './errorHandler.js';
 import { ApiError } from './errors.js';
 import { createLoggerOptions } from './logging.js';
+import { registerPages } from './pages/index.js';
 import { registerApiRoutes } from './routes/index.js';
 import { createServices } from './services/index.js';
 
@@ -56,6 +57,7 @@ export function createApp(dependencies) {
       new ApiError('rate_limited', `The limit is ${max} requests per IP address per hour`),
   });
   app.register(registerApiRoutes);
+  app.register(registerPages);
   app.register(scheduleCleanup, { repositories, clock });
   return app;
 }

@@ -1,5 +1,4 @@
 import { randomInt, timingSafeEqual } from 'node:crypto';
-import { Buffer } from 'node:buffer';
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '@quickfire/domain';
 import { computeKeyedHash } from '../crypto.js';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../durations.js';

@@ -28,10 +28,15 @@ export function createTrainerInboxService({ repositories, clock, config }) {
     };
   }
 
-  /** `profile` is null until the member's first sync. */
+  /** Trainers see only members who have written. `profile` is null until the first sync. */
   async function getMemberSummary(userId) {
     const user = await repositories.users.findById(userId);
-    if (!user) throw new ApiError('user_not_found', 'id: No such user');
+    const messages = await repositories.messages.listBeforeSequence({
+      userId,
+      sequence: null,
+      limit: 1,
+    });
+    if (!user || messages.length === 0) throw new ApiError('not_found', 'id: No such thread');
     const profileRecord = await repositories.syncRecords.findProfile(userId);
     const completedDates = await repositories.syncRecords.listCompletedDates(userId);
     // The member's time zone is unknown. The westernmost zone's date never ends a streak early.
