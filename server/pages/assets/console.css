@@ -25,11 +25,13 @@
   background: var(--surface);
   color: inherit;
   font: inherit;
+  outline-offset: -1px;
   resize: vertical;
 }
 
 .field [aria-invalid='true'] {
   border-color: var(--negative-foreground);
+  outline-color: var(--negative-foreground);
   background: var(--negative-container);
 }
 
@@ -116,7 +118,7 @@
   grid-row: span 3;
 }
 
-.thread-link :is(.muted, .caption) {
+.thread-link .truncated {
   grid-column: 2 / -1;
 }
 
