@@ -8,6 +8,7 @@ export * from './input/phoneNumber.js';
 export * from './input/text.js';
 export * from './input/weight.js';
 export * from './leaderboard.js';
+export * from './library.js';
 export * from './plan/difficulty.js';
 export * from './plan/generation.js';
 export * from './plan/progress.js';

@@ -1,5 +1,5 @@
-// Runs the geometric checks on the motions that a module exports, and renders each as one row of
-// a PNG: the thumbnail, then evenly spaced frames.
+// Runs the geometric checks on the motions that a module exports, and renders up to MAX_ROW_COUNT
+// of them as the rows of a PNG: the thumbnail, then evenly spaced frames.
 // Usage: npm run review-poses -- <module> [--ids squat,lunge] [--output build/frames.png]
 import { mkdir } from 'node:fs/promises';
 import { dirname } from 'node:path';
@@ -13,6 +13,8 @@ import { SVG_NAMESPACE, formatFrameSvg } from './svg.js';
 
 const FRAME_COUNT = 8;
 const CELL_SIZE = 190;
+// sharp renders at most 32,767 pixels a side.
+const MAX_ROW_COUNT = 150;
 
 function formatRow(animation, rowIndex) {
   const frameTimesSec = Array.from(
@@ -63,7 +65,7 @@ const animations = Object.values(await import(pathToFileURL(positionals[0])))
   .filter((motion) => motion.keyframes && (!selectedIds || selectedIds.includes(motion.id)))
   .map(compileExercise);
 
-await writeFrameSheet(animations, values.output);
+await writeFrameSheet(animations.slice(0, MAX_ROW_COUNT), values.output);
 const failureMessages = listFailureMessages(animations);
 failureMessages.forEach((message) => console.error(message));
 console.log(`${animations.length} motions, ${failureMessages.length} failures: ${values.output}`);

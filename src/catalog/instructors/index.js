@@ -11,3 +11,7 @@ import { YOGI } from './yogi';
  * lines are captions and are never spoken.
  */
 export const INSTRUCTORS = [DRILL_SERGEANT, CHEERLEADER, CALM_COACH, BOXING_TRAINER, YOGI, ROBOT];
+
+export function findInstructor(instructorId) {
+  return INSTRUCTORS.find(({ id }) => id === instructorId);
+}

@@ -1,6 +1,6 @@
+import { alternateSides } from '../alternateSides.js';
+import { ARMS_BENT } from '../athleticPoses.js';
 import { ARM_SWING_BACK, ARM_SWING_FORWARD } from '../basePoses.js';
-import { alternateSides } from './alternateSides.js';
-import { ARMS_BENT } from './sharedPoses.js';
 
 const SHUFFLE_LEG = { yaw: 12, swivel: 14 };
 const READY_POSE = {

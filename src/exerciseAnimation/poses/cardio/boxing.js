@@ -1,5 +1,5 @@
-import { alternateSides } from './alternateSides.js';
-import { ARMS_IN_GUARD, BOXING_STANCE_POSE, FIST, SQUARE_GUARD_POSE } from './sharedPoses.js';
+import { alternateSides } from '../alternateSides.js';
+import { ARMS_IN_GUARD, BOXING_STANCE_POSE, FIST, SQUARE_GUARD_POSE } from '../athleticPoses.js';
 
 const PIVOTED_LEG = { ...SQUARE_GUARD_POSE.legs, yaw: -22, pitch: 36, swivel: 0 };
 const SPEED_BAG_ARM = { swivel: 52, fingerFlexionRatio: 1 };

@@ -1,6 +1,6 @@
+import { alternateSides } from '../alternateSides.js';
+import { ARMS_AT_SIDES } from '../athleticPoses.js';
 import { HANDS_CLASPED, STANDING_POSE } from '../basePoses.js';
-import { alternateSides } from './alternateSides.js';
-import { ARMS_AT_SIDES } from './sharedPoses.js';
 
 const ARMS_RAISED = { direction: [148, 88], flexion: 20, swivel: 20, roll: 70 };
 const ARMS_SPREAD = { direction: [90, 88], flexion: 8, swivel: 60 };

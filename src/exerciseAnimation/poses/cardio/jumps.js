@@ -1,6 +1,6 @@
+import { alternateSides } from '../alternateSides.js';
+import { ARMS_BENT, FIST, JUMP_LOAD_POSE, TAKE_OFF_POSE, TUCK_POSE } from '../athleticPoses.js';
 import { HANDS_ON_HIPS, STANDING_POSE } from '../basePoses.js';
-import { alternateSides } from './alternateSides.js';
-import { ARMS_BENT, FIST, JUMP_LOAD_POSE, TAKE_OFF_POSE, TUCK_POSE } from './sharedPoses.js';
 
 const STAR_TAKE_OFF_POSE = {
   ...TAKE_OFF_POSE,
@@ -14,7 +14,7 @@ export const JUMP_MOTIONS = [
   {
     id: 'star-jump',
     camera: { yaw: 70 },
-    thumbnailKeyframeIndex: 0,
+    thumbnailKeyframeIndex: 2,
     basePose: { ...STANDING_POSE, durationSec: 0.25 },
     keyframes: [
       {
@@ -36,7 +36,7 @@ export const JUMP_MOTIONS = [
   {
     id: 'tuck-jump',
     camera: { yaw: 22 },
-    thumbnailKeyframeIndex: 0,
+    thumbnailKeyframeIndex: 2,
     basePose: { ...STANDING_POSE, durationSec: 0.27 },
     keyframes: [
       { ...JUMP_LOAD_POSE, holdSec: 0.2 },

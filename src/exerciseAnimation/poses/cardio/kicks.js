@@ -1,6 +1,6 @@
+import { alternateSides } from '../alternateSides.js';
+import { ARMS_IN_GUARD, FIST, FRONT_KICK_CHAMBER_POSE, FRONT_KICK_POSE } from '../athleticPoses.js';
 import { STANDING_POSE } from '../basePoses.js';
-import { alternateSides } from './alternateSides.js';
-import { ARMS_IN_GUARD, FIST, FRONT_KICK_CHAMBER_POSE, FRONT_KICK_POSE } from './sharedPoses.js';
 
 const KICK_STANCE_POSE = {
   ...STANDING_POSE,

@@ -1,5 +1,5 @@
+import { alternateSides } from '../alternateSides.js';
 import { HIGH_PLANK_POSE } from '../basePoses.js';
-import { alternateSides } from './alternateSides.js';
 
 export const PLANK_MOTIONS = [
   {

@@ -1,6 +1,6 @@
+import { alternateSides } from '../alternateSides.js';
+import { FIST } from '../athleticPoses.js';
 import { HANDS_ON_HIPS, STANDING_POSE } from '../basePoses.js';
-import { alternateSides } from './alternateSides.js';
-import { FIST } from './sharedPoses.js';
 
 const HANDS_CLAPPING = {
   direction: [72, -22],

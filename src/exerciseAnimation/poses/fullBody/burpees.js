@@ -1,5 +1,5 @@
+import { TUCK_POSE } from '../athleticPoses.js';
 import { ARMS_OVERHEAD, HANDS_CLASPED, HIGH_PLANK_POSE } from '../basePoses.js';
-import { TUCK_POSE } from '../cardio/sharedPoses.js';
 import { PUSH_UP_BOTTOM_POSE } from './sharedPoses.js';
 
 const BURPEE_BASE_POSE = { ...HIGH_PLANK_POSE, durationSec: 0.45 };
@@ -165,7 +165,7 @@ export const BURPEE_MOTIONS = [
   {
     id: 'tuck-jump-burpee',
     camera: { yaw: 38 },
-
+    thumbnailKeyframeIndex: 7,
     basePose: BURPEE_BASE_POSE,
     keyframes: [
       ...SQUAT_THRUST_KEYFRAMES,

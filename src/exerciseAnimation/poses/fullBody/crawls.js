@@ -1,5 +1,5 @@
 import { addScaledVector } from '../../math/vector.js';
-import { alternateSides } from '../cardio/alternateSides.js';
+import { alternateSides } from '../alternateSides.js';
 
 const BEAR_POSE = {
   pelvisPosition: [0, 58, 0],

@@ -1,11 +1,11 @@
+import { alternateSides } from '../alternateSides.js';
+import { ARMS_BENT, FIST } from '../athleticPoses.js';
 import {
   ARM_SWING_BACK,
   ARM_SWING_FORWARD,
   HANDS_BEHIND_HEAD,
   STANDING_POSE,
 } from '../basePoses.js';
-import { alternateSides } from '../cardio/alternateSides.js';
-import { ARMS_BENT, FIST } from '../cardio/sharedPoses.js';
 
 const REVERSE_LUNGE_POSE = {
   pelvisPosition: [-38, 51, 0],

@@ -1,6 +1,6 @@
+import { alternateSides } from '../alternateSides.js';
+import { ARMS_IN_GUARD, FRONT_KICK_CHAMBER_POSE, FRONT_KICK_POSE } from '../athleticPoses.js';
 import { HANDS_BEHIND_HEAD, STANDING_POSE } from '../basePoses.js';
-import { alternateSides } from '../cardio/alternateSides.js';
-import { ARMS_IN_GUARD, FRONT_KICK_CHAMBER_POSE, FRONT_KICK_POSE } from '../cardio/sharedPoses.js';
 
 const SQUAT_STANCE_POSE = {
   ...STANDING_POSE,

@@ -1,6 +1,6 @@
+import { alternateSides } from '../alternateSides.js';
+import { ARMS_BENT, FIST, JUMP_LOAD_POSE } from '../athleticPoses.js';
 import { STANDING_POSE } from '../basePoses.js';
-import { alternateSides } from '../cardio/alternateSides.js';
-import { ARMS_BENT, FIST, JUMP_LOAD_POSE } from '../cardio/sharedPoses.js';
 
 const CHOP_LEGS = { target: [12, 0, 30], yaw: 16, swivel: 10 };
 const LANDING_LEGS = { ...STANDING_POSE.legs, target: [108, 0, 12] };

@@ -8,8 +8,8 @@ import { LUNGE_MOTIONS } from './lunges.js';
 import { PRONE_LEG_MOTIONS } from './prone.js';
 import { SIDE_LYING_MOTIONS } from './sideLying.js';
 import { SINGLE_LEG_SQUAT_MOTIONS } from './singleLegSquats.js';
-import { SQUAT_WALK_MOTIONS } from './squatWalks.js';
 import { SQUAT_MOTIONS } from './squats.js';
+import { SQUAT_WALK_MOTIONS } from './squatWalks.js';
 import { STANDING_LEG_RAISE_MOTIONS } from './standingLegRaises.js';
 
 export const LEG_MOTIONS = [

@@ -1,3 +1,4 @@
+import { alternateSides } from '../alternateSides.js';
 import { ARMS_OVERHEAD, ARM_SWING_BACK, ARM_SWING_FORWARD, HANDS_CLASPED } from '../basePoses.js';
 import { SQUAT_BOTTOM_POSE, SQUAT_LEGS, SUMO_BOTTOM_POSE, SUMO_LEGS } from './sharedPoses.js';
 
@@ -112,9 +113,6 @@ export const JUMP_MOTIONS = [
     id: 'jump-lunge',
     thumbnailKeyframeIndex: 0,
     basePose: { torsoRotation: [6], headRotation: [-4] },
-    keyframes: [
-      ...JUMP_LUNGE_KEYFRAMES,
-      ...JUMP_LUNGE_KEYFRAMES.map((keyframe) => ({ ...keyframe, isMirrored: true })),
-    ],
+    keyframes: alternateSides(JUMP_LUNGE_KEYFRAMES),
   },
 ];

@@ -1,3 +1,4 @@
+import { alternateSides } from '../alternateSides.js';
 import {
   ARM_SWING_BACK,
   ARM_SWING_FORWARD,
@@ -70,10 +71,7 @@ export const LUNGE_MOTIONS = [
     camera: { yaw: 30 },
     thumbnailKeyframeIndex: 2,
     basePose: { ...STANDING_POSE, arms: HANDS_CLASPED, durationSec: 0.5 },
-    keyframes: [
-      ...FORWARD_LUNGE_KEYFRAMES,
-      ...FORWARD_LUNGE_KEYFRAMES.map((keyframe) => ({ ...keyframe, isMirrored: true })),
-    ],
+    keyframes: alternateSides(FORWARD_LUNGE_KEYFRAMES),
   },
   {
     id: 'split-squat',
@@ -101,10 +99,7 @@ export const LUNGE_MOTIONS = [
     camera: { yaw: 88 },
     thumbnailKeyframeIndex: 2,
     basePose: { ...STANDING_POSE, arms: HANDS_CLASPED, durationSec: 0.5 },
-    keyframes: [
-      ...CURTSY_KEYFRAMES,
-      ...CURTSY_KEYFRAMES.map((keyframe) => ({ ...keyframe, isMirrored: true })),
-    ],
+    keyframes: alternateSides(CURTSY_KEYFRAMES),
   },
   {
     id: 'pendulum-lunge',

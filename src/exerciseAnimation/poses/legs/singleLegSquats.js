@@ -1,3 +1,4 @@
+import { alternateSides } from '../alternateSides.js';
 import { ARMS_FORWARD, HANDS_CLASPED, STANDING_POSE } from '../basePoses.js';
 
 const SUPPORT_LEG = { target: [12, 0, 5], yaw: 5 };
@@ -32,10 +33,7 @@ export const SINGLE_LEG_SQUAT_MOTIONS = [
       legs: { target: [11, 0, 55], yaw: 28, swivel: 24 },
       durationSec: 1,
     },
-    keyframes: [
-      ...COSSACK_KEYFRAMES,
-      ...COSSACK_KEYFRAMES.map((keyframe) => ({ ...keyframe, isMirrored: true })),
-    ],
+    keyframes: alternateSides(COSSACK_KEYFRAMES),
   },
   {
     id: 'pistol-squat',

@@ -1,3 +1,4 @@
+import { alternateSides } from '../alternateSides.js';
 import { ARMS_OVERHEAD, HANDS_BEHIND_HEAD, HANDS_CLASPED, HANDS_ON_HIPS } from '../basePoses.js';
 import {
   SIDE_LEG_RAISE_POSE,
@@ -73,9 +74,6 @@ export const SQUAT_MOTIONS = [
     camera: { yaw: 74 },
     thumbnailKeyframeIndex: 2,
     basePose: { ...SQUAT_STANCE_POSE, arms: HANDS_CLASPED, durationSec: 0.8 },
-    keyframes: [
-      ...LEG_LIFT_KEYFRAMES,
-      ...LEG_LIFT_KEYFRAMES.map((keyframe) => ({ ...keyframe, isMirrored: true })),
-    ],
+    keyframes: alternateSides(LEG_LIFT_KEYFRAMES),
   },
 ];

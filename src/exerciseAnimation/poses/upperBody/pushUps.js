@@ -1,3 +1,4 @@
+import { alternateSides } from '../alternateSides.js';
 import { HIGH_PLANK_POSE, QUADRUPED_POSE } from '../basePoses.js';
 import { PUSH_UP_BOTTOM_POSE, WIDE_PLANK_LEGS } from './sharedPoses.js';
 
@@ -63,10 +64,7 @@ export const PUSH_UP_MOTIONS = [
     hasMat: true,
     thumbnailKeyframeIndex: 2,
     basePose: HIGH_PLANK_POSE,
-    keyframes: [
-      ...ROTATION_KEYFRAMES,
-      ...ROTATION_KEYFRAMES.map((keyframe) => ({ ...keyframe, isMirrored: true })),
-    ],
+    keyframes: alternateSides(ROTATION_KEYFRAMES),
   },
   {
     id: 'box-push-up',
@@ -131,10 +129,7 @@ export const PUSH_UP_MOTIONS = [
     camera: { yaw: 18, pitch: 30 },
     thumbnailKeyframeIndex: 2,
     basePose: { ...HIGH_PLANK_POSE, durationSec: 0.5 },
-    keyframes: [
-      ...SPIDERMAN_KEYFRAMES,
-      ...SPIDERMAN_KEYFRAMES.map((keyframe) => ({ ...keyframe, isMirrored: true })),
-    ],
+    keyframes: alternateSides(SPIDERMAN_KEYFRAMES),
   },
   {
     id: 'single-leg-push-up',

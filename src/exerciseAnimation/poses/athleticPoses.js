@@ -1,4 +1,4 @@
-import { STANDING_POSE } from '../basePoses.js';
+import { STANDING_POSE } from './basePoses.js';
 
 export const FIST = { roll: 90, fingerFlexionRatio: 1 };
 export const ARMS_BENT = { ...FIST, direction: [30], flexion: 88 };
