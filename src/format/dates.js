@@ -6,11 +6,15 @@ export function formatShortDate(localDate, currentDate) {
   return formatLocalDate(localDate, isSameYear ? 'D MMM' : 'D MMM YYYY');
 }
 
+export function formatWeekday(localDate) {
+  return formatLocalDate(localDate, 'dddd');
+}
+
 export function formatRelativeDate(localDate, currentDate) {
   const daysAgo = getEpochDay(currentDate) - getEpochDay(localDate);
   if (daysAgo === 0) return 'Today';
   if (daysAgo === 1) return 'Yesterday';
-  if (daysAgo > 1 && daysAgo < DAYS_PER_WEEK) return formatLocalDate(localDate, 'dddd');
+  if (daysAgo > 1 && daysAgo < DAYS_PER_WEEK) return formatWeekday(localDate);
   return formatShortDate(localDate, currentDate);
 }
 

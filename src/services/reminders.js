@@ -1,8 +1,8 @@
 import { addDays, getEpochDay } from '@quickfire/domain';
+import { Mutex } from 'async-mutex';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { getPermissionStatus } from './support/permissionStatus';
-import { createTaskQueue } from './support/taskQueue';
 
 const CHANNEL_ID = 'reminders';
 // A daily trigger cannot skip a date, so each date has its own notification. iOS keeps at most 64.
@@ -34,7 +34,7 @@ function scheduleNotification(localDate, timeMs) {
 }
 
 export function createReminders({ clock }) {
-  const enqueue = createTaskQueue();
+  const mutex = new Mutex();
 
   async function replaceNotifications(time, skippedDates) {
     await createChannel();
@@ -60,8 +60,8 @@ export function createReminders({ clock }) {
 
     /** Replaces all reminders with one a day at `time` ('HH:mm'), except on `skippedDates`. */
     schedule: (time, { skippedDates = [] } = {}) =>
-      enqueue(() => replaceNotifications(time, new Set(skippedDates))),
+      mutex.runExclusive(() => replaceNotifications(time, new Set(skippedDates))),
 
-    cancel: () => enqueue(Notifications.cancelAllScheduledNotificationsAsync),
+    cancel: () => mutex.runExclusive(Notifications.cancelAllScheduledNotificationsAsync),
   };
 }

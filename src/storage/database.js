@@ -1,5 +1,5 @@
+import { Mutex } from 'async-mutex';
 import { MIGRATIONS } from './migrations';
-import { createTaskQueue } from './taskQueue';
 
 async function applyMigrations(connection) {
   const { user_version: version } = await connection.getFirstAsync('PRAGMA user_version');
@@ -20,14 +20,15 @@ async function applyMigrations(connection) {
 export async function prepareDatabase(connection) {
   await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;');
   await applyMigrations(connection);
-  const enqueueTask = createTaskQueue();
+  const mutex = new Mutex();
   return {
     selectRows: (sql, parameters = []) =>
-      enqueueTask(() => connection.getAllAsync(sql, parameters)),
-    runStatement: (sql, parameters = []) => enqueueTask(() => connection.runAsync(sql, parameters)),
+      mutex.runExclusive(() => connection.getAllAsync(sql, parameters)),
+    runStatement: (sql, parameters = []) =>
+      mutex.runExclusive(() => connection.runAsync(sql, parameters)),
     /** `task` receives the connection, and must not call this object's other methods. */
     runTransaction: (task) =>
-      enqueueTask(() => connection.withTransactionAsync(() => task(connection))),
-    close: () => enqueueTask(() => connection.closeAsync()),
+      mutex.runExclusive(() => connection.withTransactionAsync(() => task(connection))),
+    close: () => mutex.runExclusive(() => connection.closeAsync()),
   };
 }

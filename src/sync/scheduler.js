@@ -1,11 +1,11 @@
-import { createTaskQueue } from 'storage/taskQueue';
+import { Mutex } from 'async-mutex';
 
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 5 * 60 * 1000;
 
 /** Runs `task` one run at a time, and retries a failed run with exponential backoff. */
 export function createScheduler(task) {
-  const enqueueTask = createTaskQueue();
+  const mutex = new Mutex();
   let queuedRun = null;
   let retryTimeoutId = null;
   let failureCount = 0;
@@ -28,7 +28,7 @@ export function createScheduler(task) {
 
   /** Resolves with `{ error }` of a run that starts after this call. It never rejects. */
   function requestRun() {
-    queuedRun ??= enqueueTask(runTask);
+    queuedRun ??= mutex.runExclusive(runTask);
     return queuedRun;
   }
 

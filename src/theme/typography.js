@@ -20,7 +20,8 @@ function createTextStyle(fontSize, lineHeight, weight, overrides) {
 const TABULAR_DIGITS = { fontVariant: ['tabular-nums'], letterSpacing: 0 };
 
 export const TEXT_STYLES = {
-  countdown: createTextStyle(192, 192, 800, TABULAR_DIGITS),
+  // A line height below Inter's own 1.21 clips the top of the digits on iOS.
+  countdown: createTextStyle(192, 232, 800, TABULAR_DIGITS),
   countdownCompact: createTextStyle(56, 64, 800, TABULAR_DIGITS),
   phase: createTextStyle(44, 52, 800, { textTransform: 'uppercase', letterSpacing: 3 }),
   playerTitle: createTextStyle(40, 46, 800),
@@ -39,3 +40,8 @@ export const TEXT_STYLES = {
   captionStrong: createTextStyle(12, 16, 700),
   overline: createTextStyle(12, 16, 700, { textTransform: 'uppercase', letterSpacing: 0.8 }),
 };
+
+export function scaleTextStyle(variant, scale) {
+  const { fontSize, lineHeight } = TEXT_STYLES[variant];
+  return { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
+}

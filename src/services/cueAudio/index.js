@@ -1,6 +1,6 @@
+import { Mutex } from 'async-mutex';
 import { Platform } from 'react-native';
 import { ignoreErrors } from '../support/ignoreErrors';
-import { createTaskQueue } from '../support/taskQueue';
 import { waitForDuration } from '../support/timers';
 import { createAndroidAudioSession } from './androidAudioSession';
 import { createIosAudioSession } from './iosAudioSession';
@@ -24,7 +24,8 @@ export function createCueAudio() {
   let isTimerRunning = false;
   const activeCues = new Set();
 
-  const enqueue = ignoreErrors(createTaskQueue());
+  const mutex = new Mutex();
+  const enqueueTask = ignoreErrors((task) => mutex.runExclusive(task));
   const sounds = createSounds();
   const audioSession = createAudioSession({
     onInterruption() {
@@ -47,14 +48,14 @@ export function createCueAudio() {
   }
 
   function applyState() {
-    enqueue(releaseUnusedPlayers);
-    return enqueue(updateAudioSession);
+    enqueueTask(releaseUnusedPlayers);
+    return enqueueTask(updateAudioSession);
   }
 
   function cancelCues() {
     activeCues.clear();
-    enqueue(sounds.stopAll);
-    enqueue(stopSpeech);
+    enqueueTask(sounds.stopAll);
+    enqueueTask(stopSpeech);
   }
 
   async function playSoundAndText(cue) {
@@ -86,7 +87,7 @@ export function createCueAudio() {
       workout = { audioPackKey, onInterruption };
       isTimerRunning = false;
       initializeSpeech();
-      enqueue(() => sounds.loadPack(audioPackKey));
+      enqueueTask(() => sounds.loadPack(audioPackKey));
       applyState();
     },
 

@@ -1,0 +1,29 @@
+import { PAGE_MARGIN, TOUCH_TARGET_SIZE, createStyleHook } from 'theme';
+import { Icon } from './Icon';
+import { Row } from './layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** Says that the content on screen could not be refreshed because of `error`. */
+export function ConnectionBanner({ error, onRetry }) {
+  const styles = useStyles();
+  return (
+    <Row gap={8} aria-live="polite" style={styles.banner}>
+      <Icon name="cloud-offline" size={18} color="secondaryForeground" />
+      <Text variant="label" color="secondaryForeground" style={styles.message}>
+        {error.code === 'offline' ? 'You’re offline' : 'Can’t reach Quickfire'}
+      </Text>
+      <Touchable onPress={onRetry} style={styles.retry}>
+        <Text variant="label" color="secondaryForeground">
+          Retry
+        </Text>
+      </Touchable>
+    </Row>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  banner: { paddingLeft: PAGE_MARGIN, backgroundColor: colors.secondaryContainer },
+  message: { flex: 1 },
+  retry: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center', paddingHorizontal: PAGE_MARGIN },
+}));

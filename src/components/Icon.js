@@ -1,0 +1,10 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useTheme } from 'theme';
+
+export const ICON_FONT_ASSETS = Ionicons.font;
+
+/** A decorative Ionicon. `color` is a colour token. */
+export function Icon({ name, size = 20, color = 'onSurface', style }) {
+  const { colors } = useTheme();
+  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} style={style} />;
+}

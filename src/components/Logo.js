@@ -1,0 +1,11 @@
+import { Image } from 'react-native';
+
+export function Logo({ size }) {
+  return (
+    <Image
+      aria-hidden
+      source={require('../../assets/images/logo.png')}
+      style={{ width: size, height: size }}
+    />
+  );
+}

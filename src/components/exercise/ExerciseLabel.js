@@ -1,0 +1,21 @@
+import { MUSCLE_GROUP_LABELS } from 'catalog/labels';
+import { Column, Row } from '../layout';
+import { Text } from '../Text';
+import { ExerciseThumbnail } from './ExerciseThumbnail';
+
+/** The thumbnail, name and muscle group that fill an exercise's list row. */
+export function ExerciseLabel({ exercise, thumbnailSize = 48 }) {
+  return (
+    <Row isFlexible>
+      <ExerciseThumbnail exercise={exercise} size={thumbnailSize} />
+      <Column isFlexible>
+        <Text variant="bodyStrong">{exercise.name}</Text>
+        <Text variant="caption" color="onSurfaceMuted">
+          {MUSCLE_GROUP_LABELS[exercise.muscleGroup]}
+          {exercise.sideSwitch && ' · Switches sides'}
+          {exercise.needsWall && ' · Wall'}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
