@@ -4,21 +4,29 @@ import { idParamsSchema } from '../schemas/fields.js';
 
 const MAX_UPLOAD_BYTES = 5 * 1024 * 1024;
 
+/** Reads the whole body, because an unread part stalls the next request on its connection. */
 async function readAvatarUpload(request) {
+  let upload;
   try {
-    const file = await request.file();
-    if (file?.fieldname === 'avatar') return await file.toBuffer();
-  } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
-      throw new ApiError('image_too_large', `avatar: Expected at most ${MAX_UPLOAD_BYTES} bytes`);
+    for await (const part of request.files()) {
+      const bytes = await part.toBuffer();
+      if (part.fieldname === 'avatar') upload = { bytes, isTruncated: part.file.truncated };
     }
-    throw new ApiError('invalid_input', 'body: Expected well-formed multipart/form-data');
+  } catch {
+    throw new ApiError('invalid_input', 'body: Expected multipart/form-data with one file');
   }
-  throw new ApiError('invalid_input', 'avatar: Expected a file');
+  if (!upload) throw new ApiError('invalid_input', 'avatar: Expected a file');
+  if (upload.isTruncated) {
+    throw new ApiError('image_too_large', `avatar: Expected at most ${MAX_UPLOAD_BYTES} bytes`);
+  }
+  return upload.bytes;
 }
 
 export async function registerAvatarUploadRoute(app) {
-  app.register(fastifyMultipart, { limits: { fileSize: MAX_UPLOAD_BYTES, parts: 1 } });
+  app.register(fastifyMultipart, {
+    limits: { fileSize: MAX_UPLOAD_BYTES, parts: 1 },
+    throwFileSizeLimit: false,
+  });
 
   app.put('/me/avatar', async (request) => {
     const upload = await readAvatarUpload(request);

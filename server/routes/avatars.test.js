@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { beforeEach, it } from 'node:test';
 import sharp from 'sharp';
 import { assertError } from '../test/assertions.js';
-import { createImage, uploadAvatar } from '../test/memberActions.js';
+import { createAvatarForm, createImage, uploadAvatar } from '../test/memberActions.js';
 import { describeApi } from '../test/testApi.js';
 
 const PHOTO = await createImage()
@@ -65,6 +65,16 @@ describeApi('avatars', (api) => {
       413,
       'image_too_large',
     );
+  });
+
+  it('refuses a file over 5 MB that arrives in chunks over a socket', async () => {
+    const baseUrl = await api.app.listen({ host: '127.0.0.1', port: 0 });
+    const response = await fetch(`${baseUrl}/me/avatar`, {
+      method: 'PUT',
+      headers: { authorization: `Bearer ${member.token}` },
+      body: createAvatarForm(Buffer.concat([PHOTO], 6 * 1024 * 1024)),
+    });
+    assert.equal((await response.json()).code, 'image_too_large');
   });
 
   it('refuses an image over 25 megapixels', async () => {

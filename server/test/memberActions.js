@@ -39,8 +39,12 @@ export function createImage(width = 400, height = 300) {
   return sharp({ create: { width, height, channels: 3, background: 'blue' } });
 }
 
-export function uploadAvatar(member, bytes, fieldName = 'avatar') {
+export function createAvatarForm(bytes, fieldName = 'avatar') {
   const form = new FormData();
   form.append(fieldName, new Blob([bytes], { type: 'image/jpeg' }), 'avatar.jpg');
-  return member.request('PUT /me/avatar', form);
+  return form;
+}
+
+export function uploadAvatar(member, bytes, fieldName) {
+  return member.request('PUT /me/avatar', createAvatarForm(bytes, fieldName));
 }
