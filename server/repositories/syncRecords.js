@@ -9,12 +9,16 @@ export function createSyncRecordRepository({ query, queryOne }) {
     listByIds: (userId, ids) =>
       query(`${SELECT_RECORDS} WHERE user_id = $1 AND id = ANY($2)`, [userId, ids]),
 
+    // The subquery finds the page in the index. With a plain LIMIT, the planner assumes a user of
+    // average size, and reads and sorts all of a long history for each page.
     listAfterSequence: ({ userId, sequence, limit }) =>
-      query(`${SELECT_RECORDS} WHERE user_id = $1 AND sequence > $2 ORDER BY sequence LIMIT $3`, [
-        userId,
-        sequence,
-        limit,
-      ]),
+      query(
+        `${SELECT_RECORDS} WHERE user_id = $1 AND sequence = ANY(ARRAY(
+           SELECT sequence FROM sync_records
+           WHERE user_id = $1 AND sequence > $2 ORDER BY sequence LIMIT $3
+         )) ORDER BY sequence`,
+        [userId, sequence, limit],
+      ),
 
     upsertMany: (userId, records) =>
       query(
