@@ -1,4 +1,3 @@
-import { fastifyFormbody } from '@fastify/formbody';
 import { z } from 'zod';
 import { emailSchema, signInCodeSchema } from '../schemas/fields.js';
 import { getBearerToken } from './bearerToken.js';
@@ -28,9 +27,6 @@ export async function registerSignInRoutes(app) {
 }
 
 export async function registerSignOutRoute(app) {
-  // axios can label a POST without a body as a form.
-  app.register(fastifyFormbody);
-
   app.post('/auth/logout', async (request, reply) => {
     await app.services.memberTokens.revokeToken(getBearerToken(request));
     return reply.code(204).send();
