@@ -12,9 +12,8 @@ const listFriends = async (member) => (await member.request('GET /friends')).bod
 describeApi('friend requests', (api) => {
   let ada, bob, cleo;
   beforeEach(async () => {
-    ada = await api.signIn('ada@example.com');
-    bob = await api.signIn('bob@example.com');
-    cleo = await api.signIn('cleo@example.com');
+    const emails = ['ada@example.com', 'bob@example.com', 'cleo@example.com'];
+    [ada, bob, cleo] = await Promise.all(emails.map((email) => api.signIn(email)));
   });
 
   function seedFriendships(member, { rowCount, status }) {
@@ -65,8 +64,9 @@ describeApi('friend requests', (api) => {
   });
 
   it('stores one row when two users request each other in parallel', async () => {
-    const responses = await Promise.all([requestFriendship(ada, bob), requestFriendship(bob, ada)]);
-    assert.deepEqual(responses.map(({ status }) => status).sort(), [201, 409]);
+    const sendRequest = (index) =>
+      index % 2 === 0 ? requestFriendship(ada, bob) : requestFriendship(bob, ada);
+    assert.deepEqual(await countParallelStatuses(10, sendRequest), { 201: 1, 409: 9 });
     assert.equal((await api.storage.dumpTables()).friendships.length, 1);
   });
 
@@ -116,10 +116,13 @@ describeApi('friend requests', (api) => {
     assertError(await cleo.request(`DELETE /friends/${ada.id}`), 404, 'not_found');
   });
 
-  it('accepts one of two parallel requests from a user with 499 friends', async () => {
+  it('accepts one of ten parallel requests from a user with 499 friends', async () => {
     await seedFriendships(ada, { rowCount: 499, status: 'accepted' });
-    const sendRequest = (index) => requestFriendship(ada, [bob, cleo][index]);
-    assert.deepEqual(await countParallelStatuses(2, sendRequest), { 201: 1, 409: 1 });
+    const addressees = await Promise.all(
+      Array.from({ length: 10 }, (_, index) => api.signIn(`member${index}@example.com`)),
+    );
+    const sendRequest = (index) => requestFriendship(ada, addressees[index]);
+    assert.deepEqual(await countParallelStatuses(10, sendRequest), { 201: 1, 409: 9 });
   });
 
   it('refuses a request to a user with 500 pending requests', async () => {

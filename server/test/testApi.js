@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, describe } from 'node:test';
+import { parseEmail } from '@quickfire/domain';
 import { verifyFakePurchase } from '../../dev/server/fakePurchases.js';
 import { createApp } from '../app.js';
 import { openMemoryStorage, openPostgresStorage } from './testStorage.js';
@@ -58,7 +59,7 @@ class TestApi {
   /** Returns the mailed `{ email, code }`. */
   async requestCode(email) {
     assert.equal((await this.request('POST /auth/code', { email })).status, 204);
-    return this.mails.at(-1);
+    return this.mails.findLast((mail) => mail.email === parseEmail(email).email);
   }
 
   /** Returns the user with its `token`, `isOnboarded`, and a `request` that sends the token. */

@@ -19,6 +19,8 @@ export async function openPostgresStorage() {
   const { databaseUrl, dropDatabase } = await createTestDatabase();
   await migrateDatabase(databaseUrl);
   const pool = createPool(databaseUrl);
+  // Parallel requests overlap only if none of them has to wait for a new connection.
+  await Promise.all(Array.from({ length: 5 }, () => pool.query('SELECT 1')));
   const { rows } = await pool.query(
     "SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'migrations'",
   );
