@@ -1,8 +1,11 @@
 import { createDevServer } from './createDevServer.js';
+import { seedSampleAccounts } from './sample/seedSampleAccounts.js';
 
-const app = await createDevServer({ databaseUrl: process.env.DEV_DATABASE_URL, isLogging: true });
+const databaseUrl = process.env.DEV_DATABASE_URL;
+const app = await createDevServer({ databaseUrl, isLogging: true });
 // Every interface, so that a phone on the same network can connect.
 await app.listen({ host: '0.0.0.0', port: Number(process.env.PORT || 4000) });
-console.log(
-  `Dev server: http://localhost:${app.server.address().port} (trainer console: /trainer)`,
-);
+const { port } = app.server.address();
+// PostgreSQL keeps its rows between runs, so only the in-memory storage gets sample accounts.
+if (!databaseUrl) await seedSampleAccounts(`http://127.0.0.1:${port}`);
+console.log(`Dev server: http://localhost:${port} (trainer console: /trainer)`);

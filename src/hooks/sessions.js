@@ -8,6 +8,7 @@ export function useSessionQuery(sessionId) {
   const { storage } = useAccount();
   return useQuery({
     queryKey: ['records', 'session', sessionId],
+    gcTime: 0,
     queryFn: () => storage.sessions.getSession(sessionId),
   });
 }
@@ -16,6 +17,7 @@ export function useSessionHistoryQuery() {
   const { storage } = useAccount();
   return useInfiniteQuery({
     queryKey: ['records', 'history'],
+    gcTime: 0,
     queryFn: ({ pageParam: offset }) =>
       storage.sessions.listLatestSessions({ limit: HISTORY_PAGE_SIZE, offset }),
     initialPageParam: 0,
@@ -40,6 +42,7 @@ export function useWeekTotalsQuery(localDate) {
   const dates = listWeekDates(localDate);
   return useQuery({
     queryKey: ['records', 'week', dates[0]],
+    gcTime: 0,
     placeholderData: keepPreviousData,
     async queryFn() {
       const sessions = await storage.sessions.listSessionsBetween(dates[0], dates.at(-1));

@@ -161,7 +161,7 @@ export const BEGINNER_WORKOUTS = [
     description: 'Mat work for stronger hips and glutes.',
     goal: 'strength',
     focus: 'legs',
-    coverExerciseId: 'fire-hydrant',
+    coverExerciseId: 'donkey-kick',
     exerciseIds: [
       'squat',
       'glute-bridge',

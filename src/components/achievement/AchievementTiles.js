@@ -20,7 +20,7 @@ export function AchievementTiles({ achievements, renderStatus }) {
             accessible
             aria-label={`${title}, ${criterion}, ${status}`}
             gap={0}
-            padding={0}
+
             style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
           >
             <Badge tier={tier} icon={icon} size={56} isEarned={Boolean(earningSession)} />
@@ -40,6 +40,6 @@ export function AchievementTiles({ achievements, renderStatus }) {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  tile: { flexGrow: 1, alignItems: 'center', paddingVertical: 12 },
+  tile: { flexGrow: 1, alignItems: 'center', paddingVertical: 12, paddingHorizontal: 0 },
   title: { marginTop: 6 },
 });

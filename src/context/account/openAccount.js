@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueriesObserver, QueryClient } from '@tanstack/react-query';
 import { createApi } from 'api';
 import { openStorage } from 'storage';
 import { syncAccount } from 'sync/account';
@@ -75,14 +75,19 @@ export async function openAccount({ services, credentials, onUnauthorized }) {
     await schedulers.account.requestRun();
   }
 
+  await player.restore();
+  await Promise.all(Object.values(queries).map((query) => queryClient.fetchQuery(query)));
+  // Only observed queries refetch on invalidation, and no screen may mount with outdated data.
+  const stopObserving = new QueriesObserver(queryClient, Object.values(queries)).subscribe(
+    () => {},
+  );
+
   async function close() {
+    stopObserving();
     Object.values(schedulers).forEach((scheduler) => scheduler.stop());
     await player.dispose();
     await storage.close();
   }
-
-  await player.restore();
-  await Promise.all(Object.values(queries).map((query) => queryClient.fetchQuery(query)));
 
   return {
     userId: credentials.user.id,

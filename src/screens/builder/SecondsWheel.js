@@ -60,7 +60,7 @@ export function SecondsWheel({ label, tone, limits, value, onChange }) {
       aria-valuetext={`${value} seconds`}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={adjustValue}
-      padding={10}
+
       gap={0}
       style={styles.card}
     >
@@ -87,7 +87,7 @@ export function SecondsWheel({ label, tone, limits, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, paddingBottom: 4 },
+  card: { flex: 1, padding: 10, paddingBottom: 4 },
   title: { justifyContent: 'center' },
   item: { alignSelf: 'stretch', height: ROW_HEIGHT, borderRadius: RADII.field },
 });

@@ -32,7 +32,7 @@ export function PlanCard() {
     );
   }
   return (
-    <Card padding={12} gap={0} style={styles.card}>
+    <Card gap={0} style={styles.card}>
       <PlanDayRow plan={plan} overline="Next in your plan" />
       <Row style={styles.progress}>
         <ProgressBar fraction={plan.doneCount / plan.days.length} style={styles.bar} />
@@ -46,7 +46,7 @@ export function PlanCard() {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: 0 },
+  card: { padding: 12, paddingBottom: 0 },
   progress: { paddingHorizontal: 4 },
   bar: { flex: 1 },
 });

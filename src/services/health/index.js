@@ -9,5 +9,5 @@ import { createHealthConnect } from './healthConnect';
  */
 export const createHealth = Platform.select({
   ios: createAppleHealth,
-  android: createHealthConnect,
+  default: createHealthConnect,
 });
