@@ -40,9 +40,7 @@ const PLYO_CONTACT_POSE = { ...LOWERED_TOP_POSE, isEased: false };
 export const PUSH_UP_MOTIONS = [
   {
     id: 'push-up',
-    thumbnailKeyframeIndex: 0,
     hasMat: true,
-    thumbnailKeyframeIndex: 0,
     basePose: HIGH_PLANK_POSE,
     keyframes: [PUSH_UP_BOTTOM_POSE, {}],
   },
