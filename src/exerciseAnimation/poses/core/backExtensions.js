@@ -1,3 +1,4 @@
+import { alternateSides } from '../alternateSides.js';
 import { PRONE_POSE, QUADRUPED_POSE } from '../basePoses.js';
 
 const BIRD_DOG_REACH_POSE = {
@@ -24,7 +25,7 @@ export const BACK_EXTENSION_MOTIONS = [
     id: 'bird-dog',
     hasMat: true,
     basePose: QUADRUPED_POSE,
-    keyframes: [{}, BIRD_DOG_REACH_POSE, {}, { ...BIRD_DOG_REACH_POSE, isMirrored: true }],
+    keyframes: alternateSides([{}, BIRD_DOG_REACH_POSE]),
   },
   {
     id: 'bird-dog-crunch',

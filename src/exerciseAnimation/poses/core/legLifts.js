@@ -1,3 +1,4 @@
+import { alternateSides } from '../alternateSides.js';
 import { ARMS_FORWARD, SUPINE_POSE } from '../basePoses.js';
 import { LEGS_LOW, LEGS_TABLETOP, LEGS_VERTICAL } from './sharedPoses.js';
 
@@ -18,7 +19,7 @@ export const LEG_LIFT_MOTIONS = [
     id: 'dead-bug',
     hasMat: true,
     basePose: { ...SUPINE_POSE, arms: ARMS_FORWARD, legs: LEGS_TABLETOP, durationSec: 1 },
-    keyframes: [{}, DEAD_BUG_REACH_POSE, {}, { ...DEAD_BUG_REACH_POSE, isMirrored: true }],
+    keyframes: alternateSides([{}, DEAD_BUG_REACH_POSE]),
   },
   {
     id: 'leg-raise',
@@ -41,7 +42,7 @@ export const LEG_LIFT_MOTIONS = [
     id: 'toe-tap',
     hasMat: true,
     basePose: { ...SUPINE_POSE, legs: LEGS_TABLETOP },
-    keyframes: [{}, TOE_TAP_POSE, {}, { ...TOE_TAP_POSE, isMirrored: true }],
+    keyframes: alternateSides([{}, TOE_TAP_POSE]),
   },
   {
     id: 'flutter-kick',
@@ -60,11 +61,6 @@ export const LEG_LIFT_MOTIONS = [
     camera: { yaw: 16, pitch: 54 },
     thumbnailKeyframeIndex: 0,
     basePose: { ...SUPINE_POSE, durationSec: 0.5 },
-    keyframes: [
-      LEGS_APART_POSE,
-      LEGS_CROSSED_POSE,
-      LEGS_APART_POSE,
-      { ...LEGS_CROSSED_POSE, isMirrored: true },
-    ],
+    keyframes: alternateSides([LEGS_APART_POSE, LEGS_CROSSED_POSE]),
   },
 ];

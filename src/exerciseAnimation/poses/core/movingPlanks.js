@@ -1,3 +1,4 @@
+import { alternateSides } from '../alternateSides.js';
 import { FOREARM_PLANK_POSE, HIGH_PLANK_POSE } from '../basePoses.js';
 
 const HIP_DIP_POSE = {
@@ -26,31 +27,26 @@ export const MOVING_PLANK_MOTIONS = [
       torsoRotation: [93],
       durationSec: 0.6,
     },
-    keyframes: [
-      { isEased: false },
-      HIP_DIP_POSE,
-      { isEased: false },
-      { ...HIP_DIP_POSE, isMirrored: true },
-    ],
+    keyframes: alternateSides([{ isEased: false }, HIP_DIP_POSE]),
   },
   {
     id: 'plank-leg-lift',
     hasMat: true,
     basePose: { ...FOREARM_PLANK_POSE, durationSec: 0.7 },
-    keyframes: [{}, LEG_LIFT_POSE, {}, { ...LEG_LIFT_POSE, isMirrored: true }],
+    keyframes: alternateSides([{}, LEG_LIFT_POSE]),
   },
   {
     id: 'plank-reach',
     hasMat: true,
     basePose: HIGH_PLANK_POSE,
-    keyframes: [{}, ARM_REACH_POSE, {}, { ...ARM_REACH_POSE, isMirrored: true }],
+    keyframes: alternateSides([{}, ARM_REACH_POSE]),
   },
   {
     id: 'spiderman-plank',
     hasMat: true,
     camera: { yaw: 24, pitch: 8 },
     basePose: { ...HIGH_PLANK_POSE, durationSec: 0.7 },
-    keyframes: [{}, KNEE_TO_ELBOW_POSE, {}, { ...KNEE_TO_ELBOW_POSE, isMirrored: true }],
+    keyframes: alternateSides([{}, KNEE_TO_ELBOW_POSE]),
   },
   {
     id: 'body-saw',

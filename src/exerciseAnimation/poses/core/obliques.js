@@ -1,3 +1,4 @@
+import { alternateSides } from '../alternateSides.js';
 import { HANDS_BEHIND_HEAD, HANDS_CLASPED, SEATED_POSE, SUPINE_POSE } from '../basePoses.js';
 import { LEGS_TUCKED, SHOULDERS_DOWN_POSE } from './sharedPoses.js';
 
@@ -45,7 +46,7 @@ export const OBLIQUE_MOTIONS = [
     hasMat: true,
     camera: { yaw: 30, pitch: 22 },
     basePose: { ...SUPINE_POSE, ...SHOULDERS_DOWN_POSE, arms: HANDS_BEHIND_HEAD },
-    keyframes: [{}, ELBOW_TO_KNEE_POSE, {}, { ...ELBOW_TO_KNEE_POSE, isMirrored: true }],
+    keyframes: alternateSides([{}, ELBOW_TO_KNEE_POSE]),
   },
   {
     id: 'russian-twist',
@@ -90,11 +91,6 @@ export const OBLIQUE_MOTIONS = [
       legs: { direction: [84, -2], pitch: 30 },
       durationSec: 1,
     },
-    keyframes: [
-      { isEased: false },
-      WIPER_POSE,
-      { isEased: false },
-      { ...WIPER_POSE, isMirrored: true },
-    ],
+    keyframes: alternateSides([{ isEased: false }, WIPER_POSE]),
   },
 ];

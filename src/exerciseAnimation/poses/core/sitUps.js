@@ -1,3 +1,4 @@
+import { alternateSides } from '../alternateSides.js';
 import { ARM_SWING_BACK, ARM_SWING_FORWARD, SEATED_POSE, SUPINE_POSE } from '../basePoses.js';
 import { ARMS_BY_EARS, LEGS_ON_FLOOR } from './sharedPoses.js';
 
@@ -79,7 +80,7 @@ export const SIT_UP_MOTIONS = [
       arms: { direction: [38, 10], flexion: 75, roll: 90, fingerFlexionRatio: 1 },
       legs: LEGS_ON_FLOOR,
     },
-    keyframes: [{}, SPRINTER_POSE, {}, { ...SPRINTER_POSE, isMirrored: true }],
+    keyframes: alternateSides([{}, SPRINTER_POSE]),
   },
   {
     id: 'v-up',
@@ -91,6 +92,6 @@ export const SIT_UP_MOTIONS = [
     id: 'single-leg-v-up',
     hasMat: true,
     basePose: { ...SUPINE_POSE, arms: ARMS_BY_EARS, legs: LEGS_ON_FLOOR, durationSec: 0.9 },
-    keyframes: [{}, SINGLE_LEG_V_POSE, {}, { ...SINGLE_LEG_V_POSE, isMirrored: true }],
+    keyframes: alternateSides([{}, SINGLE_LEG_V_POSE]),
   },
 ];

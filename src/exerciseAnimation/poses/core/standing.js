@@ -1,3 +1,4 @@
+import { alternateSides } from '../alternateSides.js';
 import { HANDS_BEHIND_HEAD, STANDING_POSE } from '../basePoses.js';
 
 const CROSS_CRUNCH_POSE = {
@@ -26,13 +27,13 @@ export const STANDING_CORE_MOTIONS = [
     id: 'standing-cross-crunch',
     camera: { yaw: 48 },
     basePose: { ...STANDING_POSE, arms: HANDS_BEHIND_HEAD, durationSec: 0.6 },
-    keyframes: [{}, CROSS_CRUNCH_POSE, {}, { ...CROSS_CRUNCH_POSE, isMirrored: true }],
+    keyframes: alternateSides([{}, CROSS_CRUNCH_POSE]),
   },
   {
     id: 'standing-side-crunch',
     camera: { yaw: 88 },
     basePose: { ...STANDING_POSE, arms: HANDS_BEHIND_HEAD, durationSec: 0.6 },
-    keyframes: [{}, SIDE_CRUNCH_POSE, {}, { ...SIDE_CRUNCH_POSE, isMirrored: true }],
+    keyframes: alternateSides([{}, SIDE_CRUNCH_POSE]),
   },
   {
     id: 'standing-torso-twist',

@@ -1,6 +1,10 @@
 import { TUCK_POSE } from '../athleticPoses.js';
-import { ARMS_OVERHEAD, HANDS_CLASPED, HIGH_PLANK_POSE } from '../basePoses.js';
-import { PUSH_UP_BOTTOM_POSE } from './sharedPoses.js';
+import {
+  ARMS_OVERHEAD,
+  HANDS_CLASPED,
+  HIGH_PLANK_POSE,
+  PUSH_UP_BOTTOM_POSE,
+} from '../basePoses.js';
 
 const BURPEE_BASE_POSE = { ...HIGH_PLANK_POSE, durationSec: 0.45 };
 const CROUCH_POSE = {

@@ -5,6 +5,7 @@ import {
   ARM_SWING_FORWARD,
   HANDS_BEHIND_HEAD,
   STANDING_POSE,
+  WIDE_STANCE_POSE,
 } from '../basePoses.js';
 
 const REVERSE_LUNGE_POSE = {
@@ -93,9 +94,8 @@ export const LUNGE_MOTIONS = [
     id: 'side-lunge-floor-touch',
     camera: { yaw: 80 },
     basePose: {
-      pelvisPosition: [0, 80, 0],
+      ...WIDE_STANCE_POSE,
       arms: { direction: [22, 60], flexion: 14, roll: 70 },
-      legs: { target: [11, 0, 52], yaw: 20, swivel: 20 },
       durationSec: 0.85,
     },
     keyframes: alternateSides([

@@ -1,5 +1,4 @@
-import { ARMS_RELAXED, HIGH_PLANK_POSE } from '../basePoses.js';
-import { PUSH_UP_BOTTOM_POSE } from './sharedPoses.js';
+import { ARMS_RELAXED, HIGH_PLANK_POSE, PUSH_UP_BOTTOM_POSE } from '../basePoses.js';
 
 const PLANK_LEGS = HIGH_PLANK_POSE.legs;
 const FLAT_FEET = { ...PLANK_LEGS, pitch: 0 };

@@ -1,11 +1,11 @@
 import { alternateSides } from '../alternateSides.js';
 import { ARMS_IN_GUARD, FRONT_KICK_CHAMBER_POSE, FRONT_KICK_POSE } from '../athleticPoses.js';
-import { HANDS_BEHIND_HEAD, STANDING_POSE } from '../basePoses.js';
+import { HANDS_BEHIND_HEAD, SQUAT_LEGS, STANDING_POSE } from '../basePoses.js';
 
 const SQUAT_STANCE_POSE = {
   ...STANDING_POSE,
   pelvisPosition: [0, 90.4, 0],
-  legs: { target: [12, 0, 19], yaw: 14, swivel: 10 },
+  legs: SQUAT_LEGS,
 };
 const SQUAT_POSE = {
   pelvisPosition: [-23, 52, 0],

@@ -1,3 +1,4 @@
+import { alternateSides } from '../alternateSides.js';
 import { SUPINE_POSE } from '../basePoses.js';
 
 const BRIDGE_BOTTOM_POSE = { ...SUPINE_POSE, legs: { target: [54, 0, 11] } };
@@ -49,7 +50,7 @@ export const BRIDGE_MOTIONS = [
     hasMat: true,
     camera: { yaw: 10 },
     basePose: { ...BRIDGE_BOTTOM_POSE, ...BRIDGE_TOP_POSE, durationSec: 0.7 },
-    keyframes: [{}, MARCH_POSE, {}, { ...MARCH_POSE, isMirrored: true }],
+    keyframes: alternateSides([{}, MARCH_POSE]),
   },
   {
     id: 'hamstring-walkout',

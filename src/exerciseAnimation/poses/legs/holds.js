@@ -1,5 +1,6 @@
-import { ARMS_FORWARD, HANDS_CLASPED } from '../basePoses.js';
-import { SQUAT_BOTTOM_POSE, SQUAT_LEGS } from './sharedPoses.js';
+import { alternateSides } from '../alternateSides.js';
+import { ARMS_FORWARD, HANDS_CLASPED, SQUAT_LEGS } from '../basePoses.js';
+import { SQUAT_BOTTOM_POSE } from './sharedPoses.js';
 
 const WALL_SIT_POSE = {
   pelvisPosition: [0, 50, 0],
@@ -22,7 +23,7 @@ export const HOLD_MOTIONS = [
     camera: { yaw: 20 },
     wallX: -12,
     basePose: { ...WALL_SIT_POSE, arms: HANDS_CLASPED },
-    keyframes: [{}, KNEE_EXTENDED_POSE, {}, { ...KNEE_EXTENDED_POSE, isMirrored: true }],
+    keyframes: alternateSides([{}, KNEE_EXTENDED_POSE]),
   },
   {
     id: 'squat-hold',

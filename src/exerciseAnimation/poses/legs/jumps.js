@@ -1,6 +1,12 @@
 import { alternateSides } from '../alternateSides.js';
-import { ARMS_OVERHEAD, ARM_SWING_BACK, ARM_SWING_FORWARD, HANDS_CLASPED } from '../basePoses.js';
-import { SQUAT_BOTTOM_POSE, SQUAT_LEGS, SUMO_BOTTOM_POSE, SUMO_LEGS } from './sharedPoses.js';
+import {
+  ARMS_OVERHEAD,
+  ARM_SWING_BACK,
+  ARM_SWING_FORWARD,
+  HANDS_CLASPED,
+  SQUAT_LEGS,
+} from '../basePoses.js';
+import { SQUAT_BOTTOM_POSE, SUMO_BOTTOM_POSE, SUMO_LEGS } from './sharedPoses.js';
 
 // A contact pose is the instant at which the toes leave or meet the floor.
 const SQUAT_CONTACT_POSE = {

@@ -5,6 +5,7 @@ import {
   HANDS_CLASPED,
   HANDS_ON_HIPS,
   STANDING_POSE,
+  WIDE_STANCE_POSE,
 } from '../basePoses.js';
 
 const REVERSE_LUNGE_POSE = {
@@ -64,7 +65,7 @@ export const LUNGE_MOTIONS = [
   {
     id: 'lunge',
     basePose: { ...STANDING_POSE, arms: HANDS_ON_HIPS, arcHeight: 11, durationSec: 1 },
-    keyframes: [{}, REVERSE_LUNGE_POSE, {}, { ...REVERSE_LUNGE_POSE, isMirrored: true }],
+    keyframes: alternateSides([{}, REVERSE_LUNGE_POSE]),
   },
   {
     id: 'forward-lunge',
@@ -87,12 +88,11 @@ export const LUNGE_MOTIONS = [
     id: 'lateral-lunge',
     camera: { yaw: 86 },
     basePose: {
-      pelvisPosition: [0, 80, 0],
+      ...WIDE_STANCE_POSE,
       arms: HANDS_CLASPED,
-      legs: { target: [11, 0, 52], yaw: 20, swivel: 20 },
       durationSec: 0.9,
     },
-    keyframes: [{}, LATERAL_LUNGE_POSE, {}, { ...LATERAL_LUNGE_POSE, isMirrored: true }],
+    keyframes: alternateSides([{}, LATERAL_LUNGE_POSE]),
   },
   {
     id: 'curtsy-lunge',

@@ -1,7 +1,6 @@
-import { STANDING_POSE } from '../basePoses.js';
+import { SQUAT_LEGS, STANDING_POSE } from '../basePoses.js';
 
 // Poses that more than one family of leg motions uses.
-export const SQUAT_LEGS = { target: [12, 0, 19], yaw: 14, swivel: 10 };
 export const SUMO_LEGS = { target: [9, 0, 48], yaw: 45, swivel: 35 };
 
 export const SQUAT_STANCE_POSE = { ...STANDING_POSE, legs: SQUAT_LEGS, durationSec: 1 };

@@ -1,9 +1,14 @@
 import { alternateSides } from '../alternateSides.js';
-import { ARMS_OVERHEAD, HANDS_BEHIND_HEAD, HANDS_CLASPED, HANDS_ON_HIPS } from '../basePoses.js';
+import {
+  ARMS_OVERHEAD,
+  HANDS_BEHIND_HEAD,
+  HANDS_CLASPED,
+  HANDS_ON_HIPS,
+  SQUAT_LEGS,
+} from '../basePoses.js';
 import {
   SIDE_LEG_RAISE_POSE,
   SQUAT_BOTTOM_POSE,
-  SQUAT_LEGS,
   SQUAT_STANCE_POSE,
   SUMO_BOTTOM_POSE,
   SUMO_LEGS,

@@ -1,3 +1,4 @@
+import { alternateSides } from '../alternateSides.js';
 import { HANDS_ON_HIPS, STANDING_POSE } from '../basePoses.js';
 import { buildStretchKeyframes } from './stretchKeyframes.js';
 
@@ -88,6 +89,6 @@ export const STANDING_LEG_STRETCH_MOTIONS = [
     id: 'standing-knee-hug',
     camera: { yaw: 25 },
     basePose: { ...STANDING_POSE, durationSec: 0.9 },
-    keyframes: [{}, KNEE_HUG_POSE, {}, { ...KNEE_HUG_POSE, isMirrored: true }],
+    keyframes: alternateSides([{}, KNEE_HUG_POSE]),
   },
 ];

@@ -1,3 +1,4 @@
+import { FIST } from '../athleticPoses.js';
 import { STANDING_POSE } from '../basePoses.js';
 
 const BENT_OVER_POSE = {
@@ -8,10 +9,9 @@ const BENT_OVER_POSE = {
   headRotation: [-10],
   durationSec: 0.9,
 };
-const FISTS = { roll: 90, fingerFlexionRatio: 1 };
-const ARMS_HANGING = { ...FISTS, direction: [58], flexion: 8 };
+const ARMS_HANGING = { ...FIST, direction: [58], flexion: 8 };
 const MID_KICKBACK_POSE = {
-  arms: { ...FISTS, direction: [6, 90], flexion: 44, swivel: 7 },
+  arms: { ...FIST, direction: [6, 90], flexion: 44, swivel: 7 },
   isEased: false,
 };
 
@@ -22,7 +22,7 @@ export const BENT_OVER_MOTIONS = [
     basePose: BENT_OVER_POSE,
     keyframes: [
       { arms: ARMS_HANGING },
-      { arms: { ...FISTS, direction: [14, 40], flexion: 116, swivel: 14 }, holdSec: 0.3 },
+      { arms: { ...FIST, direction: [14, 40], flexion: 116, swivel: 14 }, holdSec: 0.3 },
     ],
   },
   {
@@ -31,7 +31,7 @@ export const BENT_OVER_MOTIONS = [
     basePose: BENT_OVER_POSE,
     keyframes: [
       { arms: { ...ARMS_HANGING, flexion: 20, swivel: 70 } },
-      { arms: { ...FISTS, direction: [86, 90], flexion: 20, swivel: 70 }, holdSec: 0.3 },
+      { arms: { ...FIST, direction: [86, 90], flexion: 20, swivel: 70 }, holdSec: 0.3 },
     ],
   },
   {
@@ -39,9 +39,9 @@ export const BENT_OVER_MOTIONS = [
     thumbnailKeyframeIndex: 2,
     basePose: { ...BENT_OVER_POSE, durationSec: 0.4 },
     keyframes: [
-      { arms: { ...FISTS, direction: [26, 14], flexion: 96, swivel: 7 } },
+      { arms: { ...FIST, direction: [26, 14], flexion: 96, swivel: 7 } },
       MID_KICKBACK_POSE,
-      { arms: { ...FISTS, direction: [21, 163], flexion: 4, swivel: 7 }, holdSec: 0.3 },
+      { arms: { ...FIST, direction: [21, 163], flexion: 4, swivel: 7 }, holdSec: 0.3 },
       MID_KICKBACK_POSE,
     ],
   },

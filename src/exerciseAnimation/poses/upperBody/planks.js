@@ -1,3 +1,4 @@
+import { alternateSides } from '../alternateSides.js';
 import { FOREARM_PLANK_POSE, HIGH_PLANK_POSE } from '../basePoses.js';
 import { WIDE_PLANK_LEGS } from './sharedPoses.js';
 
@@ -34,14 +35,14 @@ export const PLANK_MOTIONS = [
     hasMat: true,
     camera: { yaw: 48, pitch: 6 },
     basePose: { ...HIGH_PLANK_POSE, legs: WIDE_PLANK_LEGS, durationSec: 0.5 },
-    keyframes: [{}, SHOULDER_TAP_POSE, {}, { ...SHOULDER_TAP_POSE, isMirrored: true }],
+    keyframes: alternateSides([{}, SHOULDER_TAP_POSE]),
   },
   {
     id: 'plank-row',
     hasMat: true,
     camera: { yaw: 20 },
     basePose: { ...HIGH_PLANK_POSE, legs: WIDE_PLANK_LEGS, durationSec: 0.65 },
-    keyframes: [{}, ROW_POSE, {}, { ...ROW_POSE, isMirrored: true }],
+    keyframes: alternateSides([{}, ROW_POSE]),
   },
   {
     id: 'plank-up-down',

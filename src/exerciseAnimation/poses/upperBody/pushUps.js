@@ -1,6 +1,6 @@
 import { alternateSides } from '../alternateSides.js';
-import { HIGH_PLANK_POSE, QUADRUPED_POSE } from '../basePoses.js';
-import { PUSH_UP_BOTTOM_POSE, WIDE_PLANK_LEGS } from './sharedPoses.js';
+import { HIGH_PLANK_POSE, PUSH_UP_BOTTOM_POSE, QUADRUPED_POSE } from '../basePoses.js';
+import { WIDE_PLANK_LEGS } from './sharedPoses.js';
 
 const ROTATED_PLANK_POSE = {
   pelvisPosition: [-4, 48, -12],
@@ -120,7 +120,7 @@ export const PUSH_UP_MOTIONS = [
       legs: WIDE_PLANK_LEGS,
       durationSec: 1,
     },
-    keyframes: [{}, ARCHER_BOTTOM_POSE, {}, { ...ARCHER_BOTTOM_POSE, isMirrored: true }],
+    keyframes: alternateSides([{}, ARCHER_BOTTOM_POSE]),
   },
   {
     id: 'spiderman-push-up',

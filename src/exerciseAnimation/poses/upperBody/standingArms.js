@@ -1,3 +1,4 @@
+import { alternateSides } from '../alternateSides.js';
 import { STANDING_POSE } from '../basePoses.js';
 
 const ARMS_GOALPOST = {
@@ -58,12 +59,7 @@ export const STANDING_ARM_MOTIONS = [
     id: 'arm-scissors',
     camera: { yaw: 88, pitch: 16 },
     basePose: { ...STANDING_POSE, durationSec: 0.5 },
-    keyframes: [
-      ARMS_OPEN_POSE,
-      ARMS_CROSSED_POSE,
-      ARMS_OPEN_POSE,
-      { ...ARMS_CROSSED_POSE, isMirrored: true },
-    ],
+    keyframes: alternateSides([ARMS_OPEN_POSE, ARMS_CROSSED_POSE]),
   },
   {
     id: 'standing-chest-fly',
