@@ -1,5 +1,6 @@
 const { version } = require('./package.json');
 const withoutPushEntitlement = require('./plugins/withoutPushEntitlement');
+const withRetainedActivity = require('./plugins/withRetainedActivity');
 
 const APPLICATION_ID = 'com.quickfire.app';
 const BRAND_COLOR = '#0056D2';
@@ -100,5 +101,6 @@ module.exports = {
       },
     ],
     'react-native-health-connect',
+    withRetainedActivity,
   ],
 };

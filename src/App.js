@@ -10,6 +10,7 @@ import { AuthProvider } from 'context/AuthContext';
 import { ServicesContext } from 'context/ServicesContext';
 import { RootNavigator } from 'navigation/RootNavigator';
 import { CrashScreen } from 'screens/crash/CrashScreen';
+import { ThemeProvider } from 'theme';
 import { FONT_ASSETS } from 'theme/typography';
 
 SplashScreen.preventAutoHideAsync();
@@ -22,14 +23,16 @@ export function App({ services }) {
     <ServicesContext value={services}>
       <GestureHandlerRootView>
         <SafeAreaProvider>
-          <ErrorBoundary FallbackComponent={CrashScreen} onError={() => SplashScreen.hide()}>
-            <AuthProvider>
-              <DialogHost>
-                <RootNavigator onReady={() => SplashScreen.hide()} />
-              </DialogHost>
-              <ToastHost />
-            </AuthProvider>
-          </ErrorBoundary>
+          <ThemeProvider>
+            <ErrorBoundary FallbackComponent={CrashScreen} onError={() => SplashScreen.hide()}>
+              <AuthProvider>
+                <DialogHost>
+                  <RootNavigator onReady={() => SplashScreen.hide()} />
+                </DialogHost>
+                <ToastHost />
+              </AuthProvider>
+            </ErrorBoundary>
+          </ThemeProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </ServicesContext>

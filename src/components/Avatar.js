@@ -21,7 +21,7 @@ export function Avatar({ user: { username, avatarUrl }, size }) {
       <Text
         variant="title"
         color="onFill"
-        allowFontScaling={false}
+        maxScale={1}
         style={{ fontSize: size * 0.42, lineHeight: size * 0.54 }}
       >
         {username[0].toUpperCase()}

@@ -1,3 +1,4 @@
+import { useAnnouncement } from 'hooks/useAnnouncement';
 import { PAGE_MARGIN, TOUCH_TARGET_SIZE, createStyleHook } from 'theme';
 import { Icon } from './Icon';
 import { Row } from './layout';
@@ -7,11 +8,13 @@ import { Touchable } from './Touchable';
 /** Says that the content on screen could not be refreshed because of `error`. */
 export function ConnectionBanner({ error, onRetry }) {
   const styles = useStyles();
+  const message = error.code === 'offline' ? 'You’re offline' : 'Can’t reach Quickfire';
+  useAnnouncement(message);
   return (
-    <Row gap={8} aria-live="polite" style={styles.banner}>
+    <Row gap={8} style={styles.banner}>
       <Icon name="cloud-offline" size={18} color="secondaryForeground" />
       <Text variant="label" color="secondaryForeground" style={styles.message}>
-        {error.code === 'offline' ? 'You’re offline' : 'Can’t reach Quickfire'}
+        {message}
       </Text>
       <Touchable onPress={onRetry} style={styles.retry}>
         <Text variant="label" color="secondaryForeground">

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from 'hooks/useAnnouncement';
 import { RADII, useTheme } from 'theme';
 import { Icon } from './Icon';
 import { TONES } from './IconCircle';
@@ -6,19 +7,21 @@ import { Column, Row } from './layout';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
 
-/** An inline note. `action` is an optional `{ label, onPress }`. */
+/** An inline note. `action` is an optional `{ label, onPress }`. `isAlert` has it announced. */
 export function Notice({
   title,
   message,
   icon = 'information-circle',
   tone = 'muted',
   action,
+  isAlert,
   style,
 }) {
   const { colors } = useTheme();
+  useAnnouncement(isAlert ? (title ?? message) : null);
   const { background, foreground } = TONES[tone];
   return (
-    <Row aria-live="polite" style={[styles.notice, { backgroundColor: colors[background] }, style]}>
+    <Row style={[styles.notice, { backgroundColor: colors[background] }, style]}>
       <Icon name={icon} color={foreground} />
       <Column isFlexible>
         {title && <Text variant="label">{title}</Text>}

@@ -1,16 +1,18 @@
 import { useState } from 'react';
 import { TextInput } from 'react-native';
+import { useAnnouncement } from 'hooks/useAnnouncement';
 import { RADII, createStyleHook, useTheme } from 'theme';
-import { TEXT_STYLES } from 'theme/typography';
+import { TEXT_STYLES, getTextScale } from 'theme/typography';
 import { Icon } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 
 export function FieldError({ message, isCentered }) {
+  useAnnouncement(message);
   return (
     <Text
       role="alert"
-      aria-live="polite"
+
       variant="caption"
       color="negativeForeground"
       isCentered={isCentered}
@@ -32,7 +34,7 @@ export function TextField({
   ...inputProps
 }) {
   const styles = useStyles();
-  const { colors, colorScheme } = useTheme();
+  const { colors, colorScheme, fontScale } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const { fontFamily, fontSize } = TEXT_STYLES[textVariant];
   return (
@@ -43,10 +45,13 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={colors.onSurfaceMuted}
           keyboardAppearance={colorScheme}
-          maxFontSizeMultiplier={2}
+          allowFontScaling={false}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[styles.input, { fontFamily, fontSize }]}
+          style={[
+            styles.input,
+            { fontFamily, fontSize: fontSize * getTextScale({ fontSize, fontScale }) },
+          ]}
           {...inputProps}
         />
         {suffix && (

@@ -102,7 +102,8 @@ export function DialogHost({ children }) {
   useEffect(() => () => closeDialog(), []);
   return (
     <>
-      <Column isFlexible aria-hidden={dialog !== null}>
+      {/* A collapsable view would be flattened, and re-parent every screen when aria-hidden changes. */}
+      <Column isFlexible collapsable={false} aria-hidden={dialog !== null}>
         {children}
       </Column>
       {dialog && <DialogSheet key={dialog.title} {...dialog} />}

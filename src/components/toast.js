@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { getErrorMessage } from 'format/errors';
@@ -18,7 +18,7 @@ const BOTTOM_OFFSET = 92;
 
 /** `type` is 'success', 'error' or 'info'. */
 export function showToast(message, type = 'success') {
-  Toast.show({ type, text1: message });
+  Toast.show({ type, text1: message, position: Keyboard.isVisible() ? 'top' : 'bottom' });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -45,8 +45,8 @@ const renderToast = (props) => props.isVisible && <ToastBar {...props} />;
 const TOAST_CONFIG = { success: renderToast, error: renderToast, info: renderToast };
 
 export function ToastHost() {
-  const { bottom } = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottom + BOTTOM_OFFSET} />;
+  const { top, bottom } = useSafeAreaInsets();
+  return <Toast config={TOAST_CONFIG} topOffset={top + 8} bottomOffset={bottom + BOTTOM_OFFSET} />;
 }
 
 const useStyles = createStyleHook(({ colors, shadows }) => ({

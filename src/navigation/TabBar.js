@@ -1,5 +1,5 @@
 import { CHALLENGE_WORKOUT_ID } from '@quickfire/domain';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Icon } from 'components/Icon';
 import { IconButton } from 'components/IconButton';
 import { Circle } from 'components/layout';
@@ -9,6 +9,8 @@ import { useHasRunningSession } from 'context/PlayerContext';
 import { RADII, createStyleHook } from 'theme';
 
 const TAB_ICONS = { Today: 'today', Workouts: 'fitness', Friends: 'people', Profile: 'person' };
+// iOS has no trait for the role 'tab'.
+const TAB_ROLE = Platform.select({ ios: 'button', default: 'tab' });
 const TAB_HEIGHT = 52;
 const PLAY_BUTTON_RISE = 18;
 const MIN_BOTTOM_PADDING = 8;
@@ -23,7 +25,7 @@ function Tab({ name, isSelected, onPress }) {
   const color = isSelected ? 'primaryForeground' : 'onSurfaceMuted';
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={name}
       aria-selected={isSelected}
       onPress={onPress}

@@ -12,27 +12,11 @@ async function prepareForDeletion(name) {
 }
 
 export function createDatabases() {
-  const connectionsByName = new Map();
-
-  async function closeConnections(name) {
-    const connections = connectionsByName.get(name) ?? [];
-    connectionsByName.delete(name);
-    for (const connection of connections) {
-      // closeAsync rejects if the caller has already closed the connection.
-      await connection.closeAsync().catch(() => {});
-    }
-  }
-
   return {
-    async open(name) {
-      const connection = await openDatabaseAsync(name);
-      connectionsByName.set(name, [...(connectionsByName.get(name) ?? []), connection]);
-      return connection;
-    },
+    open: (name) => openDatabaseAsync(name),
 
-    /** Closes any open connection to `name` and removes its files. The database may be absent. */
+    /** Removes the files of `name`, which must be closed or absent. */
     async delete(name) {
-      await closeConnections(name);
       await prepareForDeletion(name);
       await deleteDatabaseAsync(name);
     },

@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, useContext, useMemo } from 'react';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { DARK_COLORS, DARK_GRADIENTS, LIGHT_COLORS, LIGHT_GRADIENTS } from './colors';
 
 export const RADII = { field: 12, card: 16, bubble: 20, heroCard: 24, hero: 32, round: 999 };
@@ -26,8 +27,18 @@ const DARK_THEME = {
   shadows: { card: {}, primary: {}, overlay: OVERLAY_SHADOW },
 };
 
+const ThemeContext = createContext({ ...LIGHT_THEME, fontScale: 1 });
+
+/** Follows the system's colour scheme and text size. */
+export function ThemeProvider({ children }) {
+  const baseTheme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  const { fontScale } = useWindowDimensions();
+  const theme = useMemo(() => ({ ...baseTheme, fontScale }), [baseTheme, fontScale]);
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
+
 export function useTheme() {
-  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  return useContext(ThemeContext);
 }
 
 /** Returns a hook that gives the style sheet of `buildStyles(theme)` for the current theme. */

@@ -45,3 +45,10 @@ export function scaleTextStyle(variant, scale) {
   const { fontSize, lineHeight } = TEXT_STYLES[variant];
   return { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
 }
+
+const MAX_SCALED_FONT_SIZE = 36;
+
+/** Text follows the system's `fontScale` up to `maxScale`, and stops at MAX_SCALED_FONT_SIZE. */
+export function getTextScale({ fontSize, fontScale, maxScale = 2 }) {
+  return Math.min(fontScale, maxScale, Math.max(1, MAX_SCALED_FONT_SIZE / fontSize));
+}

@@ -122,3 +122,8 @@ test('a production build fails without EXPO_PUBLIC_API_URL', async () => {
     /EXPO_PUBLIC_API_URL must be set/,
   );
 });
+
+test('Android keeps the activity when the font scale changes', () => {
+  const [activity] = manifest.application[0].activity;
+  assert.match(activity.$['android:configChanges'], /\|fontScale\|/);
+});

@@ -2,7 +2,7 @@ export const INTERMEDIATE_WORKOUTS = [
   {
     id: '00000000-0000-4000-8000-000000000001',
     name: 'The Classic',
-    description: 'The original seven-minute circuit, with no chair needed.',
+    description: 'The original circuit, with no chair needed.',
     goal: 'fit',
     focus: 'fullBody',
     premium: false,

@@ -78,7 +78,7 @@ export function AchievementsScreen() {
 }
 
 const styles = StyleSheet.create({
-  earned: { marginTop: 8 },
+  earned: { flexWrap: 'wrap', justifyContent: 'center', marginTop: 8, paddingHorizontal: 4 },
   progress: { alignSelf: 'stretch', marginTop: 8, paddingHorizontal: 10 },
   bar: { flex: 1 },
 });

@@ -54,6 +54,7 @@ export function BuilderScreen({ navigation, route }) {
   const hasTooFewItems = rows.length < minItemCount;
 
   const [saveDraft, isSaving] = useAction(async () => {
+    Keyboard.dismiss();
     setHasTriedToSave(true);
     if (nameError || hasTooFewItems) return;
     await saveWorkout({ ...record, name });

@@ -52,7 +52,8 @@ export function SecondsWheel({ label, tone, limits, value, onChange }) {
   return (
     <Card
       accessible
-      role="slider"
+      // iOS has no trait for role="slider".
+      accessibilityRole="adjustable"
       aria-label={`${label} time`}
       aria-valuemin={limits.min}
       aria-valuemax={limits.max}

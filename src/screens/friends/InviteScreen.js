@@ -53,7 +53,7 @@ export function InviteScreen() {
                 </CompactText>
               </Column>
               <Text variant="bodySmall" color="onFillMuted" isCentered>
-                Search for Quickfire on the App Store or Google Play.
+                Get it on the App Store or Google Play.
               </Text>
             </Gradient>
           </View>

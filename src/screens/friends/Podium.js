@@ -36,7 +36,7 @@ function PodiumColumn({ entry, onOpenMenu }) {
           {rank}
         </CompactText>
       </Circle>
-      <CompactText variant="label" color="onFill" style={styles.name}>
+      <CompactText variant="label" color="onFill" numberOfLines={2} isCentered style={styles.name}>
         {getEntryName(entry)}
       </CompactText>
       <Column
@@ -80,11 +80,11 @@ const useStyles = createStyleHook(({ colors }) => ({
   card: { paddingTop: 16, paddingHorizontal: 20, borderRadius: RADII.heroCard },
   discs: { position: 'absolute', top: 106, left: 0, right: 0 },
   heading: { justifyContent: 'space-between' },
-  columns: { alignItems: 'flex-end', justifyContent: 'center', marginTop: 4 },
+  columns: { alignItems: 'flex-end', justifyContent: 'center', marginTop: 8 },
   column: { flex: 1, maxWidth: 128, alignItems: 'center' },
   ring: { marginTop: 2, padding: 3, borderRadius: RADII.round },
   medal: { marginTop: -12 },
-  name: { marginTop: 2, marginBottom: 6 },
+  name: { alignSelf: 'stretch', marginTop: 2, marginBottom: 6 },
   step: {
     alignSelf: 'stretch',
     borderTopLeftRadius: RADII.card,

@@ -27,7 +27,7 @@ export function HabitStep({ weightFieldProps, reminder, onReminderChange }) {
 
 export function SafetyAdvice() {
   return (
-    <Text variant="caption" color="onSurfaceMuted" maxFontSizeMultiplier={1.4} isCentered>
+    <Text variant="caption" color="onSurfaceMuted" maxScale={1.4} isCentered>
       Check with a doctor first if you have a heart condition, high blood pressure or an injury.
       Stop if it hurts.
     </Text>

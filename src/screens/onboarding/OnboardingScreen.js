@@ -1,5 +1,6 @@
 import { parseWeightKg } from '@quickfire/domain';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { INSTRUCTORS } from 'catalog/instructors';
 import { Button } from 'components/Button';
 import { HeaderBar } from 'components/headers';
@@ -45,6 +46,12 @@ export function OnboardingScreen() {
     },
   });
 
+  function submitProfile() {
+    // The keypad would cover the weight field's error.
+    Keyboard.dismiss();
+    weightForm.submit();
+  }
+
   const showPreviousStep = () => setStepIndex(stepIndex - 1);
   const showNextStep = () => setStepIndex(stepIndex + 1);
   useHardwareBack(showPreviousStep, { isEnabled: stepIndex > 0 });
@@ -78,7 +85,7 @@ export function OnboardingScreen() {
       footer: (
         <>
           <SafetyAdvice />
-          <Button label="Let’s go" isBusy={weightForm.isSubmitting} onPress={weightForm.submit} />
+          <Button label="Let’s go" isBusy={weightForm.isSubmitting} onPress={submitProfile} />
         </>
       ),
     },

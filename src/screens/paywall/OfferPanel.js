@@ -50,7 +50,7 @@ function OfferCard({ query }) {
         <Text variant="title" color="primaryForeground">
           {price}
         </Text>
-        <Text variant="caption" color="onSurfaceMuted" maxFontSizeMultiplier={1.3}>
+        <Text variant="caption" color="onSurfaceMuted" maxScale={1.3}>
           a {period}
           {trialDays ? ' after that' : ''}
         </Text>
@@ -86,7 +86,7 @@ export function OfferPanel() {
   return (
     <>
       <OfferCard query={offerQuery} />
-      {notice && <Notice {...notice} />}
+      {notice && <Notice isAlert {...notice} />}
       <Column gap={4}>
         {offer && (
           <Button

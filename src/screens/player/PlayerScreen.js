@@ -37,6 +37,7 @@ function Panel({ hasSaveFailed, ...props }) {
     return (
       <>
         <Notice
+          isAlert
           tone="negative"
           icon="alert-circle"
           title="This workout isn’t saved yet"
@@ -148,6 +149,6 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
     backgroundColor: colors.surfaceRaised,
     ...shadows.card,
   },
-  captionText: { flexShrink: 1, lineHeight: 17 },
+  captionText: { flexShrink: 1 },
   overline: { textTransform: 'uppercase', letterSpacing: 1.2 },
 }));

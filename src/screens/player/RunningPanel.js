@@ -5,6 +5,7 @@ import { Circle, Row } from 'components/layout';
 import { CompactText } from 'components/Text';
 import { Touchable } from 'components/Touchable';
 import { usePlayer } from 'context/PlayerContext';
+import { useAnnouncement } from 'hooks/useAnnouncement';
 import { RADII, TOUCH_TARGET_SIZE, createStyleHook } from 'theme';
 import { getSkipWarning } from './hints';
 import { getPhaseAppearance } from './phaseAppearance';
@@ -12,12 +13,12 @@ import { getPhaseAppearance } from './phaseAppearance';
 function NextExerciseRow({ exercise, scale }) {
   const styles = useStyles();
   return (
-    <Row accessible style={[styles.next, { height: 52 * scale }]}>
+    <Row accessible gap={10 * scale} style={[styles.next, { height: 52 * scale }]}>
       <CompactText variant="overline" color="onSurfaceMuted">
         Next
       </CompactText>
       <CompactText
-        variant={scale < 0.9 ? 'button' : 'titleSmall'}
+        variant={scale < 0.9 ? 'label' : 'titleSmall'}
         adjustsFontSizeToFit
         style={styles.flexible}
       >
@@ -47,6 +48,7 @@ export function RunningPanel({ position, scale, onQuit }) {
   const player = usePlayer();
   const { exercise, nextExercise, isSecondSide, phaseKind, status } = position;
   const skipWarning = status === 'running' && getSkipWarning(position);
+  useAnnouncement(skipWarning);
   return (
     <>
       <ExerciseFigure

@@ -60,7 +60,7 @@ export function IdentityCard() {
         <Column isFlexible>
           <Text variant={isNarrow ? 'button' : 'titleSmall'}>{user.username}</Text>
           {user.email && (
-            <Text variant="bodySmall" color="onSurfaceMuted" numberOfLines={1}>
+            <Text variant="caption" color="onSurfaceMuted">
               {user.email}
             </Text>
           )}
@@ -79,6 +79,7 @@ export function IdentityCard() {
       </Row>
       {uploadError && (
         <Notice
+          isAlert
           title="Your photo wasn’t changed"
           message={getErrorMessage(uploadError)}
           action={{ label: 'Retry', onPress: retryUpload }}

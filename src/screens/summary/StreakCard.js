@@ -22,7 +22,7 @@ function getStreakText({ status, totalItems }, { before, after }) {
   const title = `${after.current}-day streak`;
   if (after.current === before.current)
     return { title, message: 'Today already counted. This one’s a bonus.' };
-  if (after.current === 1) return { title, message: 'Come back tomorrow for day 2' };
+  if (after.current === 1) return { title, message: 'See you tomorrow' };
   if (after.current === after.best) return { title, message: 'Your best so far' };
   return { title, message: `Your best is ${formatCount(after.best, 'day')}` };
 }

@@ -57,7 +57,7 @@ export function ChallengeCard({ streakDayCount, isDoneToday }) {
           <Text
             variant={isNarrow ? 'title' : 'titleLarge'}
             color="onFill"
-            maxFontSizeMultiplier={1.2}
+            maxScale={1.2}
             numberOfLines={2}
             adjustsFontSizeToFit
           >

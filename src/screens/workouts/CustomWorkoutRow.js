@@ -51,14 +51,16 @@ export function CustomWorkoutRow({ workout }) {
         style={styles.summary}
       >
         <Row>
-          <ExerciseThumbnail exercise={coverExercise} size={64} />
+          <Column>
+            <ExerciseThumbnail exercise={coverExercise} size={64} />
+            {isLocked && <LockIcon size={24} style={styles.lock} />}
+          </Column>
           <Column isFlexible>
             <Text variant="bodyStrong">{name}</Text>
             <Text variant="bodySmall" color="onSurfaceMuted">
               {detail}
             </Text>
           </Column>
-          {isLocked && <LockIcon />}
         </Row>
       </Touchable>
       <IconButton
@@ -71,4 +73,7 @@ export function CustomWorkoutRow({ workout }) {
   );
 }
 
-const styles = StyleSheet.create({ summary: { flex: 1 } });
+const styles = StyleSheet.create({
+  summary: { flex: 1 },
+  lock: { position: 'absolute', top: -4, left: -4 },
+});

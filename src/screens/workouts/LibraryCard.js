@@ -33,7 +33,7 @@ export function LibraryCard({ workout }) {
       />
       {isLocked && <LockIcon style={styles.lock} />}
       <Column gap={1} style={styles.text}>
-        <Text variant="bodyStrong" maxFontSizeMultiplier={1.5}>
+        <Text variant="bodyStrong" maxScale={1.5}>
           {name}
         </Text>
         <Text variant="caption" color="onSurfaceMuted">
