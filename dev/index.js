@@ -5,6 +5,7 @@ import { App } from 'App';
 import { Column } from 'components/layout';
 import { createServices } from 'services';
 import { createBrowserStandIns } from './browser';
+import { applyPreviewParameters } from './browser/previewParameters';
 import { FakeBilling } from './FakeBilling';
 import { DevPanel } from './panel/DevPanel';
 
@@ -18,6 +19,8 @@ function getApiUrl() {
   );
   return searchParams.get('apiUrl') ?? `http://${hostname}:${DEV_SERVER_PORT}`;
 }
+
+if (isBrowser) applyPreviewParameters();
 
 const services = {
   ...createServices({ apiUrl: getApiUrl() }),

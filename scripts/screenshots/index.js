@@ -1,5 +1,5 @@
 // Saves each screen and state as build/screenshots/<size>-<scheme>/<name>.png.
-// Usage: npm run screenshots -- [--size 390x844] [--scheme dark] [--flow player]
+// Usage: npm run screenshots -- [--size 390x844] [--scheme dark] [--flow player] [--font-scale 2]
 import { parseArgs } from 'node:util';
 import { chromium } from '@playwright/test';
 import { seedSampleAccounts } from '../../dev/server/sample/seedSampleAccounts.js';
@@ -20,6 +20,7 @@ const { values: options } = parseArgs({
   options: {
     size: { type: 'string', multiple: true, default: Object.keys(SAFE_AREAS_BY_SIZE) },
     scheme: { type: 'string', multiple: true, default: ['light', 'dark'] },
+    'font-scale': { type: 'string', default: '1' },
     flow: { type: 'string', multiple: true, default: Object.keys(FLOWS) },
   },
 });
@@ -34,6 +35,7 @@ async function captureFlow(browser, { size, colorScheme, flowName }) {
   async function openPhone(phoneOptions) {
     phone = await Phone.open(browser, {
       ...urls,
+      previewUrl: `${urls.previewUrl}&fontScale=${options['font-scale']}`,
       viewport: { width, height },
       deviceScaleFactor: 2,
       colorScheme,

@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { MAX_SYNC_BATCH_SIZE, MS_PER_DAY } from '@quickfire/domain';
 import { buildProfile, formatFakePurchaseToken } from './records.js';
 
+const MEMBERSHIP_DAY_COUNT = 35;
+
 async function sendJson({ apiUrl, token }, method, path, body) {
   const response = await fetch(apiUrl + path, {
     method,
@@ -44,7 +46,7 @@ export async function createMember(apiUrl, { username, profile, sessions = [], i
   await pushRecords('profile', [{ id: user.id, ...buildProfile(profile) }]);
   await pushRecords('session', sessions);
   if (isSubscriber) {
-    const expiresAt = new Date(Date.now() + 27 * MS_PER_DAY).toISOString();
+    const expiresAt = new Date(Date.now() + MEMBERSHIP_DAY_COUNT * MS_PER_DAY).toISOString();
     const purchaseToken = formatFakePurchaseToken({
       productId: 'plus.monthly',
       expiresAt,

@@ -2,6 +2,7 @@
 const FAILED_REQUEST_PATTERN = /^Failed to load resource/;
 // The app ignores a second tap on the same spot within 300 ms.
 const TAP_INTERVAL_MS = 310;
+export const WORKOUT_FAST_FORWARD_SEC = 25 * 60;
 const ACTION_TIMEOUT_MS = 20_000;
 /** The date on a phone's fake clock. It is read once, so that a run may cross midnight. */
 export const CURRENT_DATE = new Date().toISOString().slice(0, 10);
@@ -11,10 +12,10 @@ export class Phone {
   consoleErrors = [];
   #lastTapMs = -Infinity;
 
-  /** `storage` presets localStorage entries. With `hasFakeClock`, `advanceTime` is available. */
+  /** `storage` presets localStorage entries. `advanceTime` needs `hasFakeClock`. `tapCount` 2 doubles each tap. */
   static async open(
     browser,
-    { previewUrl, apiUrl, member, storage, hasFakeClock = true, ...contextOptions },
+    { previewUrl, apiUrl, member, storage, hasFakeClock = true, tapCount = 1, ...contextOptions },
   ) {
     const entries = {
       ...storage,
@@ -31,12 +32,13 @@ export class Phone {
       },
       ...contextOptions,
     });
-    const phone = new Phone(await context.newPage(), { previewUrl, apiUrl });
+    const phone = new Phone(await context.newPage(), { previewUrl, apiUrl }, tapCount);
     if (hasFakeClock) await phone.page.clock.install({ time: `${CURRENT_DATE}T08:00:00Z` });
     return phone;
   }
 
-  constructor(page, urls) {
+  constructor(page, urls, tapCount) {
+    this.tapCount = tapCount;
     this.page = page;
     this.urls = urls;
     page.setDefaultTimeout(ACTION_TIMEOUT_MS);
@@ -68,7 +70,7 @@ export class Phone {
     await this.page.waitForTimeout(
       Math.max(0, this.#lastTapMs + TAP_INTERVAL_MS - performance.now()),
     );
-    await this.getControl(name, role).click();
+    await this.getControl(name, role).click({ clickCount: this.tapCount });
     this.#lastTapMs = performance.now();
   }
 
@@ -82,6 +84,10 @@ export class Phone {
 
   advanceTime(durationSec) {
     return this.page.clock.fastForward(durationSec * 1000);
+  }
+
+  returnToForeground() {
+    return this.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   }
 
   setOffline(isOffline) {
@@ -108,7 +114,7 @@ export class Phone {
   }
 
   async finishWorkout() {
-    await this.advanceTime(25 * 60);
+    await this.advanceTime(WORKOUT_FAST_FORWARD_SEC);
     await this.getControl('Workout complete', 'heading').waitFor();
   }
 }
