@@ -69,6 +69,7 @@ export const CARDIO_EXERCISES = [
     met: MET_MODERATE,
     difficulty: 1,
     premium: false,
+    sideSwitch: true,
     isStanding: true,
     steps: [
       'Stand with one foot forward, fists by your chin.',
@@ -305,7 +306,7 @@ export const CARDIO_EXERCISES = [
     difficulty: 1,
     isStanding: true,
     steps: [
-      'Lift your elbows and hold your fists at face height.',
+      'Lift your elbows and hold your fists at chin height.',
       'Roll your fists around each other in quick circles.',
       'Shift your weight from foot to foot.',
     ],

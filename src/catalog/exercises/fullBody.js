@@ -181,10 +181,11 @@ export const FULL_BODY_EXERCISES = [
     name: 'Kick-throughs',
     met: MET_VIGOROUS,
     difficulty: 3,
+    sideSwitch: true,
     steps: [
       'On all fours, lift your knees just off the floor.',
       'Lift one hand, turn and kick the opposite leg through.',
-      'Return to all fours and change sides.',
+      'Return to all fours and repeat.',
     ],
   },
   {

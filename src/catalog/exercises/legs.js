@@ -49,7 +49,7 @@ export const LEG_EXERCISES = [
     isStanding: true,
     steps: [
       'Slide down a wall until your thighs are level.',
-      'Keep your knees over your ankles.',
+      'Keep your knees over your ankles, arms out in front.',
       'Press your back into the wall and keep breathing.',
     ],
   },
@@ -280,7 +280,7 @@ export const LEG_EXERCISES = [
     isStanding: true,
     steps: [
       'Lower into a squat.',
-      'Stand and rise onto your toes, reaching up.',
+      'Stand up and rise onto your toes.',
       'Lower your heels and squat again.',
     ],
   },

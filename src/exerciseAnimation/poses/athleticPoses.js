@@ -1,4 +1,4 @@
-import { STANDING_POSE } from './basePoses.js';
+import { HANDS_BEHIND_HEAD, STANDING_POSE } from './basePoses.js';
 
 export const FIST = { roll: 90, fingerFlexionRatio: 1 };
 export const ARMS_BENT = { ...FIST, direction: [30], flexion: 88 };
@@ -62,4 +62,13 @@ export const FRONT_KICK_POSE = {
   rightLeg: { direction: [70], flexion: 10, pitch: 10 },
   holdSec: 0.08,
   durationSec: 0.22,
+};
+
+export const CROSS_CRUNCH_POSE = {
+  pelvisPosition: [-3, 89.5, -7],
+  torsoRotation: [2, 4, -32],
+  spineRotation: [22, -10, 52],
+  headRotation: [-10, -8, -10],
+  leftArm: { ...HANDS_BEHIND_HEAD, direction: [158, -25], flexion: 144, swivel: 35 },
+  rightLeg: { direction: [64, -16], flexion: 114, swivel: -14, pitch: 25 },
 };

@@ -2,11 +2,10 @@ import { alternateSides } from '../alternateSides.js';
 import { ARMS_IN_GUARD, BOXING_STANCE_POSE, FIST, SQUARE_GUARD_POSE } from '../athleticPoses.js';
 
 const PIVOTED_LEG = { ...SQUARE_GUARD_POSE.legs, yaw: -22, pitch: 36, swivel: 0 };
-const SPEED_BAG_ARM = { swivel: 52, fingerFlexionRatio: 1 };
-const FIST_AT_TOP = { ...SPEED_BAG_ARM, direction: [128, -18], flexion: 91 };
-const FIST_AT_FRONT = { ...SPEED_BAG_ARM, direction: [112, -15], flexion: 85 };
-const FIST_AT_BOTTOM = { ...SPEED_BAG_ARM, direction: [102, -18], flexion: 110 };
-const FIST_AT_BACK = { ...SPEED_BAG_ARM, direction: [122, -22], flexion: 117 };
+const FIST_AT_TOP = { direction: [122, -17], flexion: 96, swivel: 72, fingerFlexionRatio: 1 };
+const FIST_AT_FRONT = { direction: [104, -13], flexion: 86, swivel: 86, fingerFlexionRatio: 1 };
+const FIST_AT_BOTTOM = { direction: [88, -16], flexion: 108, swivel: 98, fingerFlexionRatio: 1 };
+const FIST_AT_BACK = { direction: [110, -21], flexion: 122, swivel: 80, fingerFlexionRatio: 1 };
 const WEAVE_POSE = {
   pelvisPosition: [-14, 69, 12],
   torsoRotation: [26, 12],
@@ -69,23 +68,24 @@ export const BOXING_MOTIONS = [
   },
   {
     id: 'hooks',
-    camera: { yaw: 86 },
-    basePose: { ...SQUARE_GUARD_POSE, durationSec: 0.22 },
+    camera: { yaw: 88, pitch: 12 },
+    thumbnailKeyframeIndex: 2,
+    basePose: { ...SQUARE_GUARD_POSE, durationSec: 0.26 },
     keyframes: alternateSides([
       {},
       {
         spineRotation: [0, 0, 8],
         headRotation: [0, 0, -8],
-        rightArm: { direction: [108, 44], flexion: 98, swivel: 52, fingerFlexionRatio: 1 },
+        rightArm: { direction: [104, 48], flexion: 88, swivel: 76, fingerFlexionRatio: 1 },
         durationSec: 0.18,
         isEased: false,
       },
       {
         pelvisPosition: [-1, 85, -5],
         torsoRotation: [6, 0, -20],
-        spineRotation: [0, 0, -12],
-        headRotation: [0, 0, 26],
-        rightArm: { direction: [100, 8], flexion: 92, swivel: 92, fingerFlexionRatio: 1 },
+        spineRotation: [0, 0, -6],
+        headRotation: [0, 0, 22],
+        rightArm: { direction: [106, 22], flexion: 94, swivel: 90, fingerFlexionRatio: 1 },
         rightLeg: PIVOTED_LEG,
         holdSec: 0.1,
         durationSec: 0.28,
@@ -94,7 +94,7 @@ export const BOXING_MOTIONS = [
   },
   {
     id: 'speed-bag',
-    camera: { yaw: 26 },
+    camera: { yaw: 72, pitch: 14 },
     thumbnailKeyframeIndex: 2,
     basePose: { ...SQUARE_GUARD_POSE, torsoRotation: [2], durationSec: 0.13, isEased: false },
     // One and a half circles per side, so the mirrored keyframes continue the same rotation.

@@ -1,6 +1,20 @@
 import { alternateSides } from '../alternateSides.js';
 import { HIGH_PLANK_POSE } from '../basePoses.js';
 
+const KNEE_UNDER_HIP_POSE = {
+  pelvisPosition: [-6, 53, 0],
+  torsoRotation: [85, 0, 16],
+  spineRotation: [4, 0, -16],
+  leftLeg: { direction: [34], flexion: 104, pitch: 35 },
+  isEased: false,
+};
+const PLANK_JACK_FLIGHT_POSE = {
+  pelvisPosition: [-0.5, 47, 0],
+  torsoRotation: [79],
+  legs: { direction: [12, 47], flexion: 6 },
+  isEased: false,
+};
+
 export const PLANK_MOTIONS = [
   {
     id: 'mountain-climber',
@@ -20,25 +34,33 @@ export const PLANK_MOTIONS = [
   {
     id: 'cross-body-mountain-climber',
     hasMat: true,
-    camera: { yaw: 38, pitch: 8 },
-    basePose: { ...HIGH_PLANK_POSE, durationSec: 0.4 },
+    camera: { yaw: 18, pitch: 16 },
+    thumbnailKeyframeIndex: 2,
+    basePose: { ...HIGH_PLANK_POSE, headRotation: [-12], durationSec: 0.22 },
     keyframes: alternateSides([
-      { pelvisPosition: [-3, 48, 0], torsoRotation: [81] },
+      { pelvisPosition: [-2, 47, 0], torsoRotation: [79] },
+      KNEE_UNDER_HIP_POSE,
       {
-        pelvisPosition: [-6, 52, 0],
-        torsoRotation: [84, 0, 36],
-        spineRotation: [4, 0, -36],
-        headRotation: [-12],
-        leftLeg: { direction: [60, -18], flexion: 132, swivel: -22, pitch: 10 },
+        pelvisPosition: [-5, 50, 0],
+        torsoRotation: [79.5, 0, 36],
+        spineRotation: [8, 0, -36],
+        leftLeg: { direction: [72, -2], flexion: 130, swivel: -10, pitch: 45 },
         holdSec: 0.1,
       },
+      KNEE_UNDER_HIP_POSE,
     ]),
   },
   {
     id: 'plank-jack',
     hasMat: true,
     camera: { yaw: 24, pitch: 30 },
-    basePose: { ...HIGH_PLANK_POSE, durationSec: 0.4 },
-    keyframes: [{}, { legs: { target: [-80, 0, 34], pitch: 78 } }],
+    thumbnailKeyframeIndex: 2,
+    basePose: { ...HIGH_PLANK_POSE, durationSec: 0.2 },
+    keyframes: [
+      {},
+      PLANK_JACK_FLIGHT_POSE,
+      { legs: { target: [-80, 0, 34], pitch: 78 } },
+      PLANK_JACK_FLIGHT_POSE,
+    ],
   },
 ];

@@ -21,18 +21,23 @@ export const RUNNING_MOTIONS = [
   {
     id: 'high-knees',
     camera: { yaw: 22 },
-    basePose: {
-      pelvisPosition: [0, 96, 0],
-      torsoRotation: [-2],
-      spineRotation: [5],
-      leftLeg: { target: [5, 0, 8], pitch: 32 },
-      rightLeg: { direction: [48], flexion: 108, pitch: 25 },
-      leftArm: ARM_SWING_FORWARD,
-      rightArm: ARM_SWING_BACK,
-      durationSec: 0.36,
-      arcHeight: 1,
-    },
-    keyframes: [{ isMirrored: true }, {}],
+    thumbnailKeyframeIndex: 0,
+    basePose: { torsoRotation: [-2], spineRotation: [5], durationSec: 0.19 },
+    keyframes: alternateSides([
+      {
+        pelvisPosition: [0, 96, 0],
+        leftLeg: { target: [5, 0, 8], pitch: 32 },
+        rightLeg: { direction: [48], flexion: 108, pitch: 25 },
+        leftArm: ARM_SWING_FORWARD,
+        rightArm: ARM_SWING_BACK,
+      },
+      {
+        pelvisPosition: [0, 100, 0],
+        arms: ARMS_BENT,
+        legs: { direction: [0], flexion: 36, pitch: 28 },
+        isEased: false,
+      },
+    ]),
   },
   {
     id: 'march-in-place',

@@ -28,7 +28,7 @@ export const BALANCE_MOTIONS = [
       durationSec: 0.6,
     },
     keyframes: [
-      { pelvisPosition: [-3, 18, 0], torsoRotation: [-115], arcHeight: -2 },
+      { pelvisPosition: [-3, 16, 0], torsoRotation: [-115], arcHeight: -2 },
       { pelvisPosition: [3, 12, 0], torsoRotation: [-78], arcHeight: -2 },
     ],
   },

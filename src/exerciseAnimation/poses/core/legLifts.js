@@ -10,8 +10,8 @@ const LEGS_HALFWAY_POSE = { legs: { direction: [46], pitch: 30 }, isEased: false
 const TOE_TAP_POSE = { rightLeg: { direction: [4], flexion: 95, pitch: 62 } };
 const LEGS_APART_POSE = { legs: { direction: [30, 49], pitch: 35 } };
 const LEGS_CROSSED_POSE = {
-  rightLeg: { direction: [31, -30], pitch: 35 },
-  leftLeg: { direction: [20, -56], pitch: 35 },
+  rightLeg: { direction: [35, -35], pitch: 35 },
+  leftLeg: { direction: [24, -62], pitch: 35 },
 };
 
 export const LEG_LIFT_MOTIONS = [
@@ -58,8 +58,7 @@ export const LEG_LIFT_MOTIONS = [
   {
     id: 'scissor-kick',
     hasMat: true,
-    camera: { yaw: 16, pitch: 54 },
-    thumbnailKeyframeIndex: 0,
+    camera: { yaw: 38, pitch: 60 },
     basePose: { ...SUPINE_POSE, durationSec: 0.5 },
     keyframes: alternateSides([LEGS_APART_POSE, LEGS_CROSSED_POSE]),
   },

@@ -15,16 +15,21 @@ const KNEE_TO_ELBOW_POSE = {
   rightLeg: { direction: [69, 50], flexion: 140, swivel: 35, pitch: 30 },
   holdSec: 0.15,
 };
+const KNEE_OUTWARD_POSE = {
+  rightLeg: { direction: [24, 70], flexion: 90, swivel: 55, pitch: 25 },
+  isEased: false,
+};
 
 export const MOVING_PLANK_MOTIONS = [
   {
     id: 'plank-hip-dip',
     hasMat: true,
-    camera: { yaw: 32, pitch: 16 },
+    camera: { yaw: 56, pitch: 18 },
     basePose: {
       ...FOREARM_PLANK_POSE,
-      pelvisPosition: [2, 33, 0],
-      torsoRotation: [93],
+      pelvisPosition: [1.5, 36, 0],
+      torsoRotation: [96.5],
+      headRotation: [-22],
       durationSec: 0.6,
     },
     keyframes: alternateSides([{ isEased: false }, HIP_DIP_POSE]),
@@ -45,25 +50,29 @@ export const MOVING_PLANK_MOTIONS = [
     id: 'spiderman-plank',
     hasMat: true,
     camera: { yaw: 24, pitch: 8 },
-    basePose: { ...HIGH_PLANK_POSE, durationSec: 0.7 },
-    keyframes: alternateSides([{}, KNEE_TO_ELBOW_POSE]),
+    thumbnailKeyframeIndex: 2,
+    basePose: { ...HIGH_PLANK_POSE, durationSec: 0.35 },
+    keyframes: alternateSides([{}, KNEE_OUTWARD_POSE, KNEE_TO_ELBOW_POSE, KNEE_OUTWARD_POSE]),
   },
   {
     id: 'body-saw',
     hasMat: true,
     camera: { yaw: 4 },
-    basePose: { ...FOREARM_PLANK_POSE, durationSec: 1.1, arcHeight: 1 },
+    thumbnailKeyframeIndex: 2,
+    basePose: { ...FOREARM_PLANK_POSE, durationSec: 0.55 },
     keyframes: [
       {
-        pelvisPosition: [8.4, 24.1, 0],
-        torsoRotation: [82],
-        legs: { target: [-84, 0, 8], pitch: 105 },
+        pelvisPosition: [9.8, 24.8, 0],
+        torsoRotation: [83.8],
+        legs: { ...FOREARM_PLANK_POSE.legs, pitch: 116 },
       },
+      { isEased: false },
       {
-        pelvisPosition: [-6.2, 23.8, 0],
-        torsoRotation: [83],
-        legs: { target: [-84, 0, 8], pitch: 38 },
+        pelvisPosition: [-9.5, 25.1, 0],
+        torsoRotation: [86.6],
+        legs: { ...FOREARM_PLANK_POSE.legs, pitch: 24 },
       },
+      { isEased: false },
     ],
   },
 ];

@@ -39,20 +39,20 @@ export const SIDE_PLANK_MOTIONS = [
   {
     id: 'side-plank-reach-through',
     hasMat: true,
-    camera: { yaw: -6 },
-    thumbnailKeyframeIndex: 0,
+    camera: { yaw: -16, pitch: 6 },
+    thumbnailKeyframeIndex: 2,
     basePose: { ...SIDE_PLANK_POSE, durationSec: 0.7 },
     keyframes: [
       { rightArm: ARM_VERTICAL, headRotation: [0, 0, 30], holdSec: 0.2 },
       ARM_FORWARD_POSE,
       {
-        pelvisPosition: [-1.5, 35.2, 0],
-        torsoRotation: [81, 0, 82],
-        spineRotation: [6, 0, -38],
-        headRotation: [20, 0, -10],
+        pelvisPosition: [-1.5, 37, 0],
+        torsoRotation: [80, 0, 86],
+        spineRotation: [6, 0, -26],
+        headRotation: [20, 0, 5],
         rightArm: {
-          direction: [64, -67],
-          flexion: 79,
+          direction: [58, -62],
+          flexion: 55,
           swivel: 108,
           pitch: -32,
           yaw: -10,

@@ -37,6 +37,14 @@ const SINGLE_LEG_V_POSE = {
   leftLeg: { direction: [36], pitch: 30 },
   rightLeg: { direction: [100], pitch: 35 },
 };
+const BUTTERFLY_MID_POSE = {
+  pelvisPosition: [0, 11, 0],
+  torsoRotation: [-52],
+  spineRotation: [26],
+  headRotation: [8],
+  arms: { direction: [96], flexion: 8 },
+  isEased: false,
+};
 
 export const SIT_UP_MOTIONS = [
   {
@@ -54,22 +62,23 @@ export const SIT_UP_MOTIONS = [
   {
     id: 'butterfly-sit-up',
     hasMat: true,
-    camera: { yaw: 52, pitch: 26 },
-    thumbnailKeyframeIndex: 0,
+    camera: { yaw: 48, pitch: 28 },
     basePose: {
       ...SUPINE_POSE,
       legs: { target: [55, 5, 2], swivel: 66, pitch: -6, yaw: 6, roll: 64 },
-      durationSec: 1.2,
+      durationSec: 0.65,
     },
     keyframes: [
       { arms: ARMS_BY_EARS },
+      BUTTERFLY_MID_POSE,
       {
-        ...UPRIGHT_POSE,
+        pelvisPosition: [0, 9.5, 0],
         torsoRotation: [2],
         spineRotation: [32],
         headRotation: [-10],
         arms: { direction: [76, -10], flexion: 42 },
       },
+      BUTTERFLY_MID_POSE,
     ],
   },
   {

@@ -1,15 +1,7 @@
 import { alternateSides } from '../alternateSides.js';
-import { HANDS_BEHIND_HEAD, STANDING_POSE } from '../basePoses.js';
+import { CROSS_CRUNCH_POSE } from '../athleticPoses.js';
+import { ELBOWS_WIDE, HANDS_BEHIND_HEAD, STANDING_POSE } from '../basePoses.js';
 
-const CROSS_CRUNCH_POSE = {
-  pelvisPosition: [-3, 89.5, -5],
-  torsoRotation: [6, 8],
-  spineRotation: [32, -14, 50],
-  headRotation: [-6, 0, -10],
-  rightArm: { direction: [149, -136], flexion: 131, swivel: 97, roll: 90, fingerFlexionRatio: 0.9 },
-  leftArm: { direction: [160, -120], flexion: 142, swivel: 31, roll: 90, fingerFlexionRatio: 0.9 },
-  rightLeg: { direction: [68, -8], flexion: 112, swivel: -16, pitch: 25 },
-};
 const SIDE_CRUNCH_POSE = {
   pelvisPosition: [0, 90, -6],
   torsoRotation: [0, -3],
@@ -25,8 +17,8 @@ const TWIST_POSE = {
 export const STANDING_CORE_MOTIONS = [
   {
     id: 'standing-cross-crunch',
-    camera: { yaw: 48 },
-    basePose: { ...STANDING_POSE, arms: HANDS_BEHIND_HEAD, durationSec: 0.6 },
+    camera: { yaw: 88 },
+    basePose: { ...STANDING_POSE, arms: ELBOWS_WIDE, durationSec: 0.6 },
     keyframes: alternateSides([{}, CROSS_CRUNCH_POSE]),
   },
   {

@@ -38,7 +38,7 @@ const JUMP_POSE = {
   torsoRotation: [0],
   headRotation: [-8],
   arms: ARMS_OVERHEAD,
-  legs: { direction: [14, 145], flexion: 55, pitch: 42 },
+  legs: { direction: [5, 120], flexion: 16, pitch: 42 },
   durationSec: 0.35,
 };
 const SQUAT_THRUST_KEYFRAMES = [
@@ -55,6 +55,16 @@ const TAKE_OFF_POSE = {
   legs: { ...HALF_SQUAT_POSE.legs, pitch: 35 },
   isEased: false,
 };
+
+function buildJumpKeyframes(flightPose) {
+  return [
+    { ...HALF_SQUAT_POSE, durationSec: 0.16 },
+    { ...TAKE_OFF_POSE, durationSec: 0.27 },
+    { ...flightPose, durationSec: 0.27 },
+    { ...TAKE_OFF_POSE, durationSec: 0.18 },
+    HALF_SQUAT_POSE,
+  ];
+}
 
 const STEPPING_LEG = { direction: [46], flexion: 123, pitch: 5 };
 const MID_STEP_POSE = {
@@ -105,9 +115,9 @@ export const BURPEE_MOTIONS = [
   {
     id: 'burpee',
     camera: { yaw: 38 },
-    thumbnailKeyframeIndex: 6,
+    thumbnailKeyframeIndex: 7,
     basePose: BURPEE_BASE_POSE,
-    keyframes: [...SQUAT_THRUST_KEYFRAMES, HALF_SQUAT_POSE, JUMP_POSE, HALF_SQUAT_POSE],
+    keyframes: [...SQUAT_THRUST_KEYFRAMES, ...buildJumpKeyframes(JUMP_POSE)],
   },
   {
     id: 'half-burpee',
@@ -161,9 +171,7 @@ export const BURPEE_MOTIONS = [
       { ...PLANK_POSE, holdSec: 0.05 },
       KICK_BACK_POSE,
       CROUCH_POSE,
-      HALF_SQUAT_POSE,
-      JUMP_POSE,
-      HALF_SQUAT_POSE,
+      ...buildJumpKeyframes(JUMP_POSE),
     ],
   },
   {
@@ -171,14 +179,7 @@ export const BURPEE_MOTIONS = [
     camera: { yaw: 38 },
     thumbnailKeyframeIndex: 7,
     basePose: BURPEE_BASE_POSE,
-    keyframes: [
-      ...SQUAT_THRUST_KEYFRAMES,
-      { ...HALF_SQUAT_POSE, durationSec: 0.16 },
-      { ...TAKE_OFF_POSE, durationSec: 0.27 },
-      { ...TUCK_POSE, durationSec: 0.27 },
-      { ...TAKE_OFF_POSE, durationSec: 0.18 },
-      HALF_SQUAT_POSE,
-    ],
+    keyframes: [...SQUAT_THRUST_KEYFRAMES, ...buildJumpKeyframes(TUCK_POSE)],
   },
   {
     id: 'single-leg-burpee',
@@ -203,7 +204,7 @@ export const BURPEE_MOTIONS = [
   },
   {
     id: 'frogger',
-    camera: { yaw: 44 },
+    camera: { yaw: 26 },
     thumbnailKeyframeIndex: 2,
     basePose: { ...BURPEE_BASE_POSE, arms: { target: [44, 0, 16], swivel: 25 } },
     keyframes: [

@@ -153,16 +153,16 @@ export const CRAWL_MOTIONS = [
   },
   {
     id: 'kick-through',
-    camera: { yaw: 60, pitch: 6 },
+    camera: { yaw: -32, pitch: 10 },
     thumbnailKeyframeIndex: 3,
     basePose: { ...BEAR_POSE, durationSec: 0.28 },
-    keyframes: alternateSides([
+    keyframes: [
       { holdSec: 0.2 },
       KICK_THROUGH_TURN_POSE,
       KICK_THROUGH_CHAMBER_POSE,
       { ...KICK_THROUGH_POSE, holdSec: 0.3 },
       KICK_THROUGH_CHAMBER_POSE,
       KICK_THROUGH_TURN_POSE,
-    ]),
+    ],
   },
 ];

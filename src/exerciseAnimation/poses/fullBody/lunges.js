@@ -3,7 +3,7 @@ import { ARMS_BENT, FIST } from '../athleticPoses.js';
 import {
   ARM_SWING_BACK,
   ARM_SWING_FORWARD,
-  HANDS_BEHIND_HEAD,
+  ELBOWS_WIDE,
   STANDING_POSE,
   WIDE_STANCE_POSE,
 } from '../basePoses.js';
@@ -30,6 +30,7 @@ const HALF_KNEELING_POSE = {
 export const LUNGE_MOTIONS = [
   {
     id: 'reverse-lunge-knee-drive',
+    thumbnailKeyframeIndex: 3,
     basePose: { ...STANDING_POSE, durationSec: 0.45 },
     keyframes: alternateSides([
       { arcHeight: 11, durationSec: 0.9 },
@@ -55,7 +56,7 @@ export const LUNGE_MOTIONS = [
   },
   {
     id: 'lunge-twist',
-    camera: { yaw: 54 },
+    camera: { yaw: 45 },
     thumbnailKeyframeIndex: 2,
     basePose: {
       ...STANDING_POSE,
@@ -113,10 +114,9 @@ export const LUNGE_MOTIONS = [
   },
   {
     id: 'surrender',
-    camera: { yaw: 38 },
+    camera: { yaw: 48 },
     hasMat: true,
-    thumbnailKeyframeIndex: 2,
-    basePose: { ...STANDING_POSE, arms: HANDS_BEHIND_HEAD, durationSec: 0.8 },
+    basePose: { ...STANDING_POSE, arms: ELBOWS_WIDE, durationSec: 0.8 },
     keyframes: alternateSides([
       { holdSec: 0.2, arcHeight: 11, durationSec: 1 },
       HALF_KNEELING_POSE,

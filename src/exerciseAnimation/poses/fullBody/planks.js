@@ -101,7 +101,7 @@ export const PLANK_FLOW_MOTIONS = [
   {
     id: 'downward-dog-knee-drive',
     hasMat: true,
-    thumbnailKeyframeIndex: 0,
+    thumbnailKeyframeIndex: 2,
     basePose: { ...HIGH_PLANK_POSE, durationSec: 0.55, arcHeight: 1 },
     keyframes: [
       { ...DOWNWARD_DOG_POSE, rightLeg: { direction: [2], flexion: 4, pitch: 35 } },
@@ -112,7 +112,7 @@ export const PLANK_FLOW_MOTIONS = [
         spineRotation: [24],
         headRotation: [4],
         leftLeg: { ...PLANK_LEGS, pitch: 84 },
-        rightLeg: { direction: [56], flexion: 138, pitch: 40 },
+        rightLeg: { direction: [66], flexion: 140, pitch: 40 },
         holdSec: 0.3,
       },
       LEG_SWING_POSE,

@@ -1,6 +1,11 @@
 import { alternateSides } from '../alternateSides.js';
-import { ARMS_IN_GUARD, FRONT_KICK_CHAMBER_POSE, FRONT_KICK_POSE } from '../athleticPoses.js';
-import { HANDS_BEHIND_HEAD, SQUAT_LEGS, STANDING_POSE } from '../basePoses.js';
+import {
+  ARMS_IN_GUARD,
+  CROSS_CRUNCH_POSE,
+  FRONT_KICK_CHAMBER_POSE,
+  FRONT_KICK_POSE,
+} from '../athleticPoses.js';
+import { ELBOWS_WIDE, SQUAT_LEGS, STANDING_POSE } from '../basePoses.js';
 
 const SQUAT_STANCE_POSE = {
   ...STANDING_POSE,
@@ -27,21 +32,32 @@ const SQUAT_PUNCH_POSE = {
   rightArm: { direction: [112, 18], flexion: 10, swivel: 30, fingerFlexionRatio: 1 },
   holdSec: 0.08,
 };
+const MID_REACH_POSE = {
+  pelvisPosition: [-18, 65, 0],
+  torsoRotation: [28],
+  spineRotation: [-10],
+  headRotation: [-18],
+  arms: { direction: [128, -2], flexion: 6, roll: 80 },
+  isEased: false,
+};
 
 export const SQUAT_MOTIONS = [
   {
     id: 'squat-reach',
-    camera: { yaw: 48 },
-    basePose: { ...SQUAT_STANCE_POSE, durationSec: 1, holdSec: 0.15 },
+    camera: { yaw: 34 },
+    basePose: { ...SQUAT_STANCE_POSE, durationSec: 0.55 },
     keyframes: [
-      { ...SQUAT_POSE, arms: { direction: [52, -8], flexion: 10, roll: 80 } },
+      { ...SQUAT_POSE, arms: { direction: [52, -8], flexion: 10, roll: 80 }, holdSec: 0.15 },
+      MID_REACH_POSE,
       {
         pelvisPosition: [4, 94.5, 0],
         spineRotation: [-4],
         headRotation: [-10],
-        arms: { direction: [164, 60], flexion: 5, roll: 80 },
-        legs: { ...SQUAT_STANCE_POSE.legs, pitch: 26 },
+        arms: { direction: [160, 95], flexion: 5, roll: 80 },
+        legs: { ...SQUAT_LEGS, pitch: 26 },
+        holdSec: 0.15,
       },
+      MID_REACH_POSE,
     ],
   },
   {
@@ -74,22 +90,13 @@ export const SQUAT_MOTIONS = [
   },
   {
     id: 'squat-knee-to-elbow',
-    camera: { yaw: 30 },
+    camera: { yaw: 82 },
     thumbnailKeyframeIndex: 2,
-    basePose: { ...SQUAT_STANCE_POSE, arms: HANDS_BEHIND_HEAD, durationSec: 0.65 },
+    basePose: { ...SQUAT_STANCE_POSE, arms: ELBOWS_WIDE, durationSec: 0.65 },
     keyframes: alternateSides([
       SQUAT_POSE,
       { ...UPRIGHT_POSE, durationSec: 0.45 },
-      {
-        pelvisPosition: [-2, 89.5, -9],
-        torsoRotation: [6, 0, 8],
-        spineRotation: [30, 0, 38],
-        headRotation: [-8, 0, -6],
-        leftArm: { ...HANDS_BEHIND_HEAD, direction: [140, 10], flexion: 138, swivel: 0 },
-        rightLeg: { direction: [70, 0], flexion: 112, swivel: 8, pitch: 25 },
-        holdSec: 0.1,
-        durationSec: 0.45,
-      },
+      { ...CROSS_CRUNCH_POSE, holdSec: 0.1, durationSec: 0.45 },
       UPRIGHT_POSE,
     ]),
   },

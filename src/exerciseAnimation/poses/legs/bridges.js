@@ -76,10 +76,10 @@ export const BRIDGE_MOTIONS = [
   {
     id: 'frog-pump',
     hasMat: true,
-    camera: { yaw: 46, pitch: 18 },
+    camera: { yaw: 24, pitch: 28 },
     basePose: {
       ...SUPINE_POSE,
-      legs: { target: [52, 4, 2], roll: 55, swivel: 48 },
+      legs: { target: [52, 4, 2], roll: 62, swivel: 58 },
       durationSec: 0.6,
     },
     keyframes: [

@@ -46,9 +46,9 @@ const JUMP_LUNGE_CONTACT_POSE = {
 };
 const JUMP_LUNGE_FLIGHT_POSE = {
   ...JUMP_LUNGE_CONTACT_POSE,
-  pelvisPosition: [0, 104, 0],
-  leftLeg: { direction: [-24], flexion: 48, pitch: 30 },
-  rightLeg: { direction: [20], flexion: 48, pitch: 30 },
+  pelvisPosition: [0, 98, 0],
+  leftLeg: { direction: [-42], flexion: 66, pitch: 30 },
+  rightLeg: { direction: [36], flexion: 72, pitch: 20 },
   durationSec: 0.12,
 };
 const JUMP_LUNGE_KEYFRAMES = [
@@ -56,7 +56,7 @@ const JUMP_LUNGE_KEYFRAMES = [
   JUMP_LUNGE_CONTACT_POSE,
   JUMP_LUNGE_BOTTOM_POSE,
   { ...JUMP_LUNGE_CONTACT_POSE, durationSec: 0.12 },
-  { ...JUMP_LUNGE_FLIGHT_POSE, arcHeight: 7, durationSec: 0.24 },
+  { ...JUMP_LUNGE_FLIGHT_POSE, arcHeight: 10, durationSec: 0.24 },
 ];
 
 export const JUMP_MOTIONS = [

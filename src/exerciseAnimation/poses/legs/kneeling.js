@@ -1,8 +1,8 @@
 import { ARMS_FORWARD, HANDS_ON_HIPS, QUADRUPED_POSE } from '../basePoses.js';
 
 const STRAIGHT_LEG = { flexion: 2, pitch: 30 };
-const OUTER_ARC_POSE = { rightLeg: { ...STRAIGHT_LEG, direction: [30, 142] }, isEased: false };
-const INNER_ARC_POSE = { rightLeg: { ...STRAIGHT_LEG, direction: [28, -150] }, isEased: false };
+const OUTER_ARC_POSE = { rightLeg: { ...STRAIGHT_LEG, direction: [36, 132] }, isEased: false };
+const INNER_ARC_POSE = { rightLeg: { ...STRAIGHT_LEG, direction: [34, -135] }, isEased: false };
 const TALL_KNEELING_POSE = {
   pelvisPosition: [0, 47.2, 0],
   legs: { target: [-55, 9.5, 10], pitch: 160 },
@@ -13,19 +13,16 @@ export const KNEELING_MOTIONS = [
     id: 'donkey-kick',
     hasMat: true,
     basePose: QUADRUPED_POSE,
-    keyframes: [
-      {},
-      { torsoRotation: [88], spineRotation: [-12], rightLeg: { direction: [-58], flexion: 90 } },
-    ],
+    keyframes: [{}, { rightLeg: { direction: [-60], flexion: 90 }, holdSec: 0.2 }],
   },
   {
     id: 'fire-hydrant',
     hasMat: true,
-    camera: { yaw: -72, pitch: 22 },
+    camera: { yaw: -46, pitch: 16 },
     basePose: QUADRUPED_POSE,
     keyframes: [
       {},
-      { rightLeg: { direction: [43, 89], flexion: 90, swivel: 58, pitch: 40 }, holdSec: 0.3 },
+      { leftLeg: { direction: [50, 84], flexion: 108, swivel: 66, pitch: 40 }, holdSec: 0.3 },
     ],
   },
   {
@@ -34,18 +31,13 @@ export const KNEELING_MOTIONS = [
     basePose: QUADRUPED_POSE,
     keyframes: [
       { rightLeg: { ...STRAIGHT_LEG, direction: [12] } },
-      {
-        torsoRotation: [88],
-        spineRotation: [-12],
-        rightLeg: { ...STRAIGHT_LEG, direction: [-20] },
-        holdSec: 0.2,
-      },
+      { rightLeg: { ...STRAIGHT_LEG, direction: [-20] }, holdSec: 0.2 },
     ],
   },
   {
     id: 'rainbow-kick',
     hasMat: true,
-    camera: { yaw: -48, pitch: 16 },
+    camera: { yaw: -58, pitch: 16 },
     thumbnailKeyframeIndex: 2,
     basePose: { ...QUADRUPED_POSE, durationSec: 0.45 },
     keyframes: [

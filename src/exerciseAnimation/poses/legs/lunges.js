@@ -77,7 +77,6 @@ export const LUNGE_MOTIONS = [
   {
     id: 'split-squat',
     camera: { yaw: 8 },
-    thumbnailKeyframeIndex: 0,
     basePose: { ...STANDING_POSE, torsoRotation: [3], arms: HANDS_ON_HIPS, durationSec: 1.1 },
     keyframes: [
       { pelvisPosition: [-35, 80, 0], rightLeg: { target: [-82, 0, 10], pitch: 52 } },

@@ -67,7 +67,7 @@ export const SINGLE_LEG_SQUAT_MOTIONS = [
   },
   {
     id: 'figure-four-squat',
-    camera: { yaw: 76 },
+    camera: { yaw: 62 },
     basePose: {
       arms: HANDS_CLASPED,
       leftLeg: SUPPORT_LEG,

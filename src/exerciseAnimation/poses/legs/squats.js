@@ -1,11 +1,5 @@
 import { alternateSides } from '../alternateSides.js';
-import {
-  ARMS_OVERHEAD,
-  HANDS_BEHIND_HEAD,
-  HANDS_CLASPED,
-  HANDS_ON_HIPS,
-  SQUAT_LEGS,
-} from '../basePoses.js';
+import { ELBOWS_WIDE, HANDS_CLASPED, HANDS_ON_HIPS, SQUAT_LEGS } from '../basePoses.js';
 import {
   SIDE_LEG_RAISE_POSE,
   SQUAT_BOTTOM_POSE,
@@ -15,12 +9,7 @@ import {
 } from './sharedPoses.js';
 
 const ARMS_COUNTERBALANCE = { direction: [120], flexion: 6 };
-const MID_ASCENT_POSE = {
-  pelvisPosition: [-4, 86, 0],
-  torsoRotation: [8],
-  arms: { direction: [100, 25], flexion: 8, roll: 70 },
-  isEased: false,
-};
+const MID_ASCENT_POSE = { pelvisPosition: [-4, 86, 0], torsoRotation: [8], isEased: false };
 const LEG_LIFT_POSE = { ...SIDE_LEG_RAISE_POSE, pelvisPosition: [0, 91, -14], durationSec: 0.45 };
 const LEG_LIFT_KEYFRAMES = [SQUAT_BOTTOM_POSE, { durationSec: 0.45 }, LEG_LIFT_POSE, {}];
 
@@ -48,25 +37,20 @@ export const SQUAT_MOTIONS = [
     camera: { yaw: 64 },
     basePose: {
       ...SQUAT_STANCE_POSE,
-      arms: { ...HANDS_BEHIND_HEAD, direction: [156, -150], swivel: 88 },
+      arms: ELBOWS_WIDE,
     },
     keyframes: [{}, SQUAT_BOTTOM_POSE],
   },
   {
     id: 'squat-calf-raise',
-    camera: { yaw: 38 },
+    camera: { yaw: 24 },
     thumbnailKeyframeIndex: 2,
-    basePose: SQUAT_STANCE_POSE,
+    basePose: { ...SQUAT_STANCE_POSE, arms: HANDS_CLASPED },
     keyframes: [
-      {
-        ...SQUAT_BOTTOM_POSE,
-        arms: { direction: [40, 20], flexion: 8, roll: 70 },
-        durationSec: 0.8,
-      },
+      { ...SQUAT_BOTTOM_POSE, durationSec: 0.8 },
       { ...MID_ASCENT_POSE, durationSec: 0.45 },
       {
         pelvisPosition: [8, 96.3, 0],
-        arms: { ...ARMS_OVERHEAD, direction: [160, 88] },
         legs: { ...SQUAT_LEGS, pitch: 44 },
         holdSec: 0.4,
         durationSec: 0.45,

@@ -41,14 +41,21 @@ export const LUNGE_STRETCH_MOTIONS = [
   {
     id: 'worlds-greatest-stretch',
     hasMat: true,
-    camera: { yaw: 28 },
-    thumbnailKeyframeIndex: 2,
+    camera: { yaw: 18 },
+    thumbnailKeyframeIndex: 3,
     basePose: {
       leftArm: { target: [45, 0, 10] },
       leftLeg: { target: [-83, 0, 8], pitch: 78 },
       rightLeg: { target: [50, 0, 28], yaw: 10, swivel: 26 },
     },
     keyframes: [
+      {
+        pelvisPosition: [0, 40, 0],
+        torsoRotation: [71],
+        headRotation: [-10],
+        rightArm: { target: [54, 0, 12] },
+        holdSec: 0.4,
+      },
       {
         pelvisPosition: [0, 40, 0],
         torsoRotation: [84],
@@ -71,10 +78,10 @@ export const LUNGE_STRETCH_MOTIONS = [
   {
     id: 'lizard-pose',
     hasMat: true,
-    camera: { yaw: 38, pitch: 14 },
+    camera: { yaw: 14, pitch: 6 },
     basePose: {
       headRotation: [-12],
-      rightLeg: { target: [46, 0, 33], yaw: 15, swivel: 34 },
+      rightLeg: { target: [44, 0, 31], yaw: 15, swivel: 18 },
       leftLeg: { target: [-91, 9.5, 8], pitch: 160 },
     },
     keyframes: buildStretchKeyframes(

@@ -18,14 +18,20 @@ export const UPPER_BODY_STRETCH_MOTIONS = [
   },
   {
     id: 'cross-body-shoulder-stretch',
-    camera: { yaw: 84 },
+    camera: { yaw: 104 },
     basePose: STANDING_POSE,
     keyframes: buildStretchKeyframes(
       { leftArm: { direction: [60, 10], flexion: 8 } },
       {
         headRotation: [0, 0, -15],
         leftArm: { direction: [86, -70], flexion: 4, roll: 80 },
-        rightArm: { direction: [89, -2], flexion: 134, roll: 80, fingerFlexionRatio: 1 },
+        rightArm: {
+          direction: [104, -8],
+          flexion: 122,
+          swivel: -16,
+          roll: 80,
+          fingerFlexionRatio: 1,
+        },
       },
     ),
   },

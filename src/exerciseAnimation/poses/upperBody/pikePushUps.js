@@ -10,10 +10,10 @@ const DIVE_POSE = {
   isEased: false,
 };
 const CHEST_LOW_POSE = {
-  pelvisPosition: [15.5, 29, 0],
-  torsoRotation: [100],
-  spineRotation: [-18],
-  headRotation: [-18],
+  pelvisPosition: [13, 38, 0],
+  torsoRotation: [126],
+  spineRotation: [-44],
+  headRotation: [-32],
   isEased: false,
 };
 const DOLPHIN_LEGS = { target: [-68, 0, 9], pitch: 76 };
@@ -41,6 +41,7 @@ export const PIKE_PUSH_UP_MOTIONS = [
   {
     id: 'dive-bomber-push-up',
     hasMat: true,
+    thumbnailKeyframeIndex: 2,
     basePose: {
       arms: { target: [46, 0, 21], swivel: 25 },
       legs: DIVE_BOMBER_LEGS,

@@ -1,9 +1,9 @@
 import { PRONE_POSE } from '../basePoses.js';
 
-// The shape that the arms form is only visible from above.
-const ELEVATED_CAMERA = { yaw: -24, pitch: 42 };
-const CHEST_LIFT_POSE = { spineRotation: [-20], headRotation: [-2] };
-const ARMS_W_RAISED = { direction: [100, 100], flexion: 100, swivel: 6, roll: 90 };
+// From a side view, the far arm projects upward and appears vertical.
+const ELEVATED_CAMERA = { yaw: -66, pitch: 48 };
+const CHEST_LIFT_POSE = { spineRotation: [-18], headRotation: [-8] };
+const ARMS_W_RAISED = { direction: [102, 100], flexion: 117, swivel: 24, roll: 90 };
 const ARMS_Y_RAISED = { direction: [148, 92], flexion: 4, swivel: 55, roll: 90 };
 const ARMS_T_RAISED = { direction: [90, 102], flexion: 4, roll: 90 };
 const MID_SWEEP_POSE = { arms: { ...ARMS_T_RAISED, direction: [90, 90] }, isEased: false };
@@ -15,7 +15,7 @@ export const PRONE_RAISE_MOTIONS = [
     camera: ELEVATED_CAMERA,
     basePose: { ...PRONE_POSE, durationSec: 0.9 },
     keyframes: [
-      { arms: { ...ARMS_W_RAISED, direction: [104, 79], swivel: -2 } },
+      { arms: { ...ARMS_W_RAISED, direction: [116, 74], flexion: 104, swivel: 22 } },
       { ...CHEST_LIFT_POSE, arms: ARMS_W_RAISED, holdSec: 0.5 },
     ],
   },
@@ -32,7 +32,7 @@ export const PRONE_RAISE_MOTIONS = [
   {
     id: 'prone-t-raise',
     hasMat: true,
-    camera: { yaw: 58, pitch: 28 },
+    camera: ELEVATED_CAMERA,
     basePose: { ...PRONE_POSE, durationSec: 0.9 },
     keyframes: [
       { arms: { ...ARMS_T_RAISED, direction: [90, 80] } },
@@ -46,7 +46,7 @@ export const PRONE_RAISE_MOTIONS = [
     thumbnailKeyframeIndex: 0,
     basePose: { ...PRONE_POSE, ...CHEST_LIFT_POSE },
     keyframes: [
-      { arms: { direction: [24, 115], flexion: 4, swivel: -55, roll: 90 } },
+      { arms: { direction: [30, 110], flexion: 4, swivel: -55, roll: 90 } },
       MID_SWEEP_POSE,
       { arms: { ...ARMS_Y_RAISED, direction: [164, 50] } },
       MID_SWEEP_POSE,
@@ -55,7 +55,7 @@ export const PRONE_RAISE_MOTIONS = [
   {
     id: 'superman-pull',
     hasMat: true,
-    camera: { yaw: -20, pitch: 28 },
+    camera: { yaw: 8, pitch: 12 },
     basePose: {
       ...PRONE_POSE,
       torsoRotation: [88],
@@ -67,7 +67,7 @@ export const PRONE_RAISE_MOTIONS = [
       { arms: { ...ARMS_Y_RAISED, direction: [158, 30] } },
       {
         spineRotation: [-38],
-        arms: { ...ARMS_W_RAISED, direction: [92, 92], flexion: 118, swivel: 14 },
+        arms: { ...ARMS_W_RAISED, direction: [72, 70], flexion: 128, swivel: 22 },
         holdSec: 0.3,
       },
     ],

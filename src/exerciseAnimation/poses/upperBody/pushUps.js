@@ -17,7 +17,7 @@ const LOWERED_TOP_POSE = { pelvisPosition: [1, 38.3, 0], torsoRotation: [73] };
 const ARCHER_BOTTOM_POSE = {
   pelvisPosition: [3, 21, 10],
   torsoRotation: [86, 7],
-  headRotation: [-32],
+  headRotation: [-42],
 };
 const SPIDERMAN_BOTTOM_POSE = {
   ...PUSH_UP_BOTTOM_POSE,
@@ -111,7 +111,7 @@ export const PUSH_UP_MOTIONS = [
   },
   {
     id: 'archer-push-up',
-    camera: { yaw: 72, pitch: 7 },
+    camera: { yaw: 82, pitch: 18 },
     basePose: {
       pelvisPosition: [2.5, 33, 0],
       torsoRotation: [77],
@@ -133,6 +133,7 @@ export const PUSH_UP_MOTIONS = [
   {
     id: 'single-leg-push-up',
     hasMat: true,
+    thumbnailKeyframeIndex: 0,
     basePose: {
       ...HIGH_PLANK_POSE,
       rightLeg: { direction: [-22], flexion: 2, pitch: 30 },

@@ -13,6 +13,7 @@ const DIP_BOTTOM_POSE = {
   spineRotation: [10],
   headRotation: [28],
 };
+const ELBOWS_LIFTED_POSE = { pelvisPosition: [2.6, 31, 0], torsoRotation: [79], isEased: false };
 
 export const TRICEPS_MOTIONS = [
   {
@@ -30,16 +31,21 @@ export const TRICEPS_MOTIONS = [
   {
     id: 'sphinx-push-up',
     hasMat: true,
-    basePose: { ...FOREARM_PLANK_POSE, arms: { target: [75, 0, 16] }, durationSec: 1.1 },
-    keyframes: [{}, { pelvisPosition: [1.2, 36, 0], torsoRotation: [75.5] }],
+    basePose: { ...FOREARM_PLANK_POSE, arms: { target: [75, 0, 16] }, durationSec: 0.55 },
+    keyframes: [
+      {},
+      ELBOWS_LIFTED_POSE,
+      { pelvisPosition: [1.2, 36, 0], torsoRotation: [75.5] },
+      ELBOWS_LIFTED_POSE,
+    ],
   },
   {
     id: 'side-lying-triceps-press',
     hasMat: true,
-    camera: { yaw: -14, pitch: 14 },
+    camera: { yaw: -24, pitch: 14 },
     basePose: {
-      leftArm: { direction: [44, -62], flexion: 88, swivel: 42, roll: 90, fingerFlexionRatio: 0.6 },
-      rightArm: { target: [42, 0, 24], swivel: 35 },
+      leftArm: { direction: [38, -58], flexion: 70, swivel: 56, roll: 90, fingerFlexionRatio: 0.6 },
+      rightArm: { target: [48, 0, 21], swivel: 55 },
       leftLeg: { target: [-76, 4.5, -10], yaw: -90, roll: 85, swivel: -8 },
       rightLeg: { target: [-76, 14, 10], yaw: 90, roll: -80 },
       durationSec: 1,
