@@ -216,7 +216,7 @@ export const FULL_BODY_EXERCISES = [
   {
     id: 'squat-front-kick',
     name: 'Squat and front kick',
-    met: MET_VIGOROUS,
+    met: MET_MODERATE,
     difficulty: 2,
     isStanding: true,
     steps: [
