@@ -13,11 +13,11 @@ export function ConnectionBanner({ error, onRetry }) {
   return (
     <Row gap={8} style={styles.banner}>
       <Icon name="cloud-offline" size={18} color="secondaryForeground" />
-      <Text variant="label" color="secondaryForeground" style={styles.message}>
+      <Text variant="label" color="secondaryForeground" maxScale={1.5} style={styles.message}>
         {message}
       </Text>
       <Touchable onPress={onRetry} style={styles.retry}>
-        <Text variant="label" color="secondaryForeground">
+        <Text variant="label" color="secondaryForeground" maxScale={1.5}>
           Retry
         </Text>
       </Touchable>

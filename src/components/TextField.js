@@ -55,7 +55,7 @@ export function TextField({
           {...inputProps}
         />
         {suffix && (
-          <Text variant="label" color="onSurfaceMuted">
+          <Text variant="label" maxScale={1.2} color="onSurfaceMuted">
             {suffix}
           </Text>
         )}

@@ -27,7 +27,7 @@ export function ScreenHeader({ title, isModal }) {
     <HeaderBar>
       <BackButton isModal={isModal} />
       {title && (
-        <Text role="heading" variant="headline" isCentered style={styles.title}>
+        <Text role="heading" variant="headline" maxScale={1.3} isCentered style={styles.title}>
           {title}
         </Text>
       )}
@@ -57,7 +57,7 @@ export function SectionHeader({ title, detail, leading, children }) {
   return (
     <Row gap={8} style={styles.section}>
       {leading}
-      <Text role="heading" variant="headline" style={styles.title}>
+      <Text role="heading" variant="headline" style={styles.sectionTitle}>
         {title}
       </Text>
       {detail && (
@@ -74,5 +74,13 @@ const styles = StyleSheet.create({
   bar: { minHeight: 60, paddingHorizontal: PAGE_MARGIN, paddingVertical: 8 },
   title: { flex: 1 },
   spacer: { width: TOUCH_TARGET_SIZE },
-  section: { minHeight: TOUCH_TARGET_SIZE, marginTop: -4, marginBottom: -10 },
+  sectionTitle: { flexGrow: 1, flexShrink: 1 },
+  section: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    rowGap: 0,
+    minHeight: TOUCH_TARGET_SIZE,
+    marginTop: -4,
+    marginBottom: -10,
+  },
 });

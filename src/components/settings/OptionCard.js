@@ -1,12 +1,15 @@
-import { RADII, createStyleHook } from 'theme';
+import { RADII, createStyleHook, useTheme } from 'theme';
 import { CheckCircle } from '../CheckCircle';
 import { LockIcon } from '../IconCircle';
 import { Column } from '../layout';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
+const MAX_FONT_SCALE_WITH_PICTURE = 1.3;
+
 export function OptionCard({ picture, label, description, isSelected, isLocked, onPress }) {
   const styles = useStyles();
+  const { fontScale } = useTheme();
   return (
     <Touchable
       role="radio"
@@ -15,9 +18,13 @@ export function OptionCard({ picture, label, description, isSelected, isLocked, 
       onPress={onPress}
       style={[styles.card, isSelected && styles.selected]}
     >
-      {picture}
+      {fontScale <= MAX_FONT_SCALE_WITH_PICTURE && picture}
       <Column isFlexible gap={2}>
-        <Text variant="headline" color={isSelected ? 'primaryForeground' : 'onSurface'}>
+        <Text
+          variant="headline"
+          maxScale={1.7}
+          color={isSelected ? 'primaryForeground' : 'onSurface'}
+        >
           {label}
         </Text>
         <Text variant="bodySmall" color="onSurfaceMuted">

@@ -73,7 +73,7 @@ export function BuilderScreen({ navigation, route }) {
       <Button label="Save" isBusy={isSaving} onPress={saveDraft} style={styles.save} />
     </Row>
   );
-  const listFooter =
+  const addControl =
     rows.length < maxItemCount ? (
       <Button
         label="Add exercises"
@@ -120,9 +120,19 @@ export function BuilderScreen({ navigation, route }) {
             />
           )}
         </SectionHeader>
-        {hasTriedToSave && hasTooFewItems && <FieldError message="Add at least one exercise." />}
       </Column>
-      <DraftRowList rows={rows} onChange={setRows} footer={listFooter} />
+      <DraftRowList
+        rows={rows}
+        onChange={setRows}
+        footer={
+          <Column gap={8}>
+            {hasTriedToSave && hasTooFewItems && (
+              <FieldError message="Add at least one exercise." />
+            )}
+            {addControl}
+          </Column>
+        }
+      />
     </Screen>
   );
 }

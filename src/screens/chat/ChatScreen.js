@@ -27,10 +27,10 @@ function ChatHeader() {
       <BackButton />
       <IconCircle icon="ribbon" tone="filled" size={44} />
       <Column isFlexible>
-        <Text role="heading" variant="headline">
+        <Text role="heading" variant="headline" maxScale={1.3}>
           Your trainer
         </Text>
-        <Text variant="caption" color="onSurfaceMuted">
+        <Text variant="caption" maxScale={1.3} color="onSurfaceMuted">
           Certified personal trainer
         </Text>
       </Column>

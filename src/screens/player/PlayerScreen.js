@@ -109,6 +109,7 @@ export function PlayerScreen() {
           <Text
             role="heading"
             variant="playerTitle"
+            maxScale={1.1}
             isCentered
             style={scaleTextStyle('playerTitle', titleScale)}
           >

@@ -58,9 +58,11 @@ export function IdentityCard() {
           <IconCircle icon="camera" tone="filled" size={28} style={styles.camera} />
         </Touchable>
         <Column isFlexible>
-          <Text variant={isNarrow ? 'button' : 'titleSmall'}>{user.username}</Text>
+          <Text variant={isNarrow ? 'button' : 'titleSmall'} maxScale={1.5}>
+            {user.username}
+          </Text>
           {user.email && (
-            <Text variant="caption" color="onSurfaceMuted">
+            <Text variant="caption" maxScale={1.5} color="onSurfaceMuted">
               {user.email}
             </Text>
           )}

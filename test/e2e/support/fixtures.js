@@ -19,6 +19,7 @@ export async function listServerRecords(member, type) {
 export const test = baseTest.extend({
   // Each worker has its own server, on its own PostgreSQL database.
   urls: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     async ({}, provide) => {
       const { databaseUrl, dropDatabase } = await createTestDatabase();
       const { stopServers, ...urls } = await startPreviewServers({ databaseUrl });
