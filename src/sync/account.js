@@ -1,17 +1,26 @@
-async function submitPurchase({ api, billing }) {
-  // If the store is unreachable, the purchase that the server already holds still applies.
-  const { purchaseToken } = await billing.getEntitlement().catch(() => ({}));
+async function findPurchaseToken({ storage, billing }) {
+  try {
+    return (await billing.getEntitlement()).purchaseToken;
+  } catch {
+    // The store is unreachable. The server holds every purchase except one that is still unsent.
+    return storage.deviceValues.getValue('unsentPurchaseToken');
+  }
+}
+
+async function submitPurchase({ api, storage, billing }) {
+  const purchaseToken = await findPurchaseToken({ storage, billing });
   if (!purchaseToken) return;
   try {
     await api.account.submitPurchase(purchaseToken);
   } catch (error) {
     if (error.code !== 'purchase_rejected') throw error;
   }
+  await storage.deviceValues.setValue('unsentPurchaseToken', null);
 }
 
 /** Sends Billing's purchase, if any, and caches the server's account and entitlement. */
 export async function syncAccount({ api, storage, billing }) {
-  await submitPurchase({ api, billing });
+  await submitPurchase({ api, storage, billing });
   const { user, hasPhoneHash, entitlement } = await api.account.getAccount();
   await storage.deviceValues.setValue('user', { ...user, hasPhoneHash });
   await storage.deviceValues.setValue('entitlement', entitlement);
@@ -21,8 +30,9 @@ export async function syncAccount({ api, storage, billing }) {
 export async function applyPurchase({ api, storage }, purchase) {
   const { entitlement } = await api.account
     .submitPurchase(purchase.purchaseToken)
-    .catch((error) => {
+    .catch(async (error) => {
       if (error.code === 'purchase_rejected') throw error;
+      await storage.deviceValues.setValue('unsentPurchaseToken', purchase.purchaseToken);
       return purchase;
     });
   await storage.deviceValues.setValue('entitlement', entitlement);
