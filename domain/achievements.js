@@ -1,4 +1,4 @@
-import { listStreakDays } from './streak.js';
+import { getLatestValidDate } from './streak.js';
 
 export const TIERS = ['novice', 'beginner', 'intermediate', 'advanced', 'athlete'];
 
@@ -9,36 +9,25 @@ export const ACHIEVEMENT_THRESHOLDS = {
   streak: [3, 7, 14, 30, 100],
 };
 
-function listBestStreakSessions(firstSessionPerDate, currentDate) {
-  const sessionsByDate = new Map(
-    firstSessionPerDate.map((session) => [session.localDate, session]),
-  );
-  const completedDates = [...sessionsByDate.keys()];
-  const sessions = [];
-  for (const { localDate, streakLength } of listStreakDays({ completedDates, currentDate })) {
-    if (streakLength > sessions.length) sessions.push(sessionsByDate.get(localDate));
-  }
-  return sessions;
-}
-
 /**
  * Returns all achievements in tier order. `earningSession` is null until one is earned.
  * Each input list holds `{ id, startedAt, localDate }`, oldest first:
  * - `completedSessions`: the completed sessions, at least up to the highest threshold;
  * - `firstSessionPerExercise`: for each exercise ever done, the first session that did it;
- * - `firstSessionPerDate`: for each date, its first completed session.
+ * - `bestStreakSessions`: the first completed session on each of listBestStreakDates's dates.
  */
 export function calculateAchievements({
   completedSessions,
   firstSessionPerExercise,
-  firstSessionPerDate,
+  bestStreakSessions,
   currentDate,
 }) {
+  const latestValidDate = getLatestValidDate(currentDate);
   // In each list, the session at index n - 1 raised the family's count to n.
   const sessionsByFamily = {
     sessions: completedSessions,
     exercises: firstSessionPerExercise,
-    streak: listBestStreakSessions(firstSessionPerDate, currentDate),
+    streak: bestStreakSessions.filter(({ localDate }) => localDate <= latestValidDate),
   };
   return TIERS.flatMap((tier, tierIndex) =>
     Object.entries(sessionsByFamily).map(([family, sessions]) => {

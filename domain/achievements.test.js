@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { calculateAchievements, sortAchievementsByRecency } from './achievements.js';
 import { addDays } from './dates.js';
+import { listBestStreakDates } from './streak.js';
 
 function createSessions(dayOffsets) {
   return dayOffsets.map((dayOffset) => {
@@ -11,9 +12,10 @@ function createSessions(dayOffsets) {
 }
 
 function calculateForSessions(sessions, firstSessionPerExercise = []) {
+  const bestStreakDates = listBestStreakDates(sessions.map(({ localDate }) => localDate));
   return calculateAchievements({
     completedSessions: sessions,
-    firstSessionPerDate: sessions,
+    bestStreakSessions: sessions.filter(({ localDate }) => bestStreakDates.includes(localDate)),
     firstSessionPerExercise,
     currentDate: '2027-06-01',
   });
@@ -37,6 +39,11 @@ test('the session with the tenth distinct exercise earns exercises-novice', () =
 test('a second 3-day streak does not earn streak-novice again', () => {
   const achievements = calculateForSessions(createSessions([0, 1, 2, 10, 11, 12]));
   assert.equal(findAchievement(achievements, 'streak-novice').earningSession.id, 'day-2');
+});
+
+test('a streak on dates from a wrong clock earns nothing', () => {
+  const achievements = calculateForSessions(createSessions([900, 901, 902]));
+  assert.equal(findAchievement(achievements, 'streak-novice').earningSession, null);
 });
 
 test('streak progress counts the best streak', () => {

@@ -15,14 +15,14 @@ export function calculatePlanProgress(plan, completedPlanDayIds) {
  * result is the latest finished one.
  */
 export function selectCurrentPlan(plans, completedPlanDayIds) {
-  const listByStatus = (status) =>
+  const listPlansByStatus = (status) =>
     plans
       .filter((plan) => plan.status === status)
       .map((plan) => calculatePlanProgress(plan, completedPlanDayIds))
       .sort((a, b) => b.doneCount - a.doneCount || (a.id < b.id ? -1 : 1));
-  const [activePlan] = listByStatus('active');
+  const [activePlan] = listPlansByStatus('active');
   if (activePlan) return activePlan;
-  const [finishedPlan] = listByStatus('finished')
+  const [finishedPlan] = listPlansByStatus('finished')
     .filter(({ nextDay }) => nextDay === null)
     .sort((a, b) => (a.startDate < b.startDate ? 1 : -1));
   return finishedPlan ?? null;

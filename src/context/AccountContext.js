@@ -10,13 +10,13 @@ export function AccountProvider({ account, children }) {
   const { network } = useServices();
 
   useEffect(() => {
-    account.refreshAll();
+    account.refreshAccountData();
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
       focusManager.setFocused(appState === 'active');
-      if (appState === 'active') account.refreshAll();
+      if (appState === 'active') account.refreshAccountData();
     });
     const unsubscribeFromNetwork = network.subscribe((isOnline) => {
-      if (isOnline) account.refreshAll();
+      if (isOnline) account.refreshAccountData();
     });
     return () => {
       appStateSubscription.remove();

@@ -39,7 +39,7 @@ export function useFriendsQuery({ isEnabled }) {
 export function useFriendActions() {
   const { api, invalidateQueries } = useAccount();
   // A refusal often means that the other member acted first, so it refreshes the lists too.
-  async function refreshAfter(request) {
+  async function refreshFriendsAfter(request) {
     try {
       await request;
     } catch (error) {
@@ -49,10 +49,10 @@ export function useFriendActions() {
     await invalidateQueries('server', 'friends');
   }
   return {
-    sendRequest: (username) => refreshAfter(api.friends.createFriendRequest(username)),
+    sendRequest: (username) => refreshFriendsAfter(api.friends.createFriendRequest(username)),
     answerRequest: (requestId, status) =>
-      refreshAfter(api.friends.answerFriendRequest(requestId, status)),
-    cancelRequest: (requestId) => refreshAfter(api.friends.cancelFriendRequest(requestId)),
-    removeFriend: (userId) => refreshAfter(api.friends.removeFriend(userId)),
+      refreshFriendsAfter(api.friends.answerFriendRequest(requestId, status)),
+    cancelRequest: (requestId) => refreshFriendsAfter(api.friends.cancelFriendRequest(requestId)),
+    removeFriend: (userId) => refreshFriendsAfter(api.friends.removeFriend(userId)),
   };
 }

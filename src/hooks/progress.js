@@ -7,37 +7,25 @@ export function useProgress() {
   return usePreloadedData('progress');
 }
 
-function calculateStreakOfSessions(sessions, currentDate) {
-  const completedDates = sessions.map(({ localDate }) => localDate);
-  return {
-    ...calculateStreak({ completedDates, currentDate }),
-    completedDates: new Set(completedDates),
-  };
-}
-
-/** Returns `{ current, best, lastDay, completedDates }`. */
+/** Returns `{ current, best, lastDay }`. */
 export function useStreak() {
-  const { firstSessionPerDate } = useProgress();
+  const { completedDates } = useProgress();
   const currentDate = useCurrentDate();
   return useMemo(
-    () => calculateStreakOfSessions(firstSessionPerDate, currentDate),
-    [firstSessionPerDate, currentDate],
+    () => calculateStreak({ completedDates, currentDate }),
+    [completedDates, currentDate],
   );
 }
 
 /** Returns the streak on the session's date, `before` and `after` the session. */
-export function useStreakChange({ id: sessionId, localDate }) {
-  const { firstSessionPerDate } = useProgress();
-  return useMemo(
-    () => ({
-      before: calculateStreakOfSessions(
-        firstSessionPerDate.filter(({ id }) => id !== sessionId),
-        localDate,
-      ),
-      after: calculateStreakOfSessions(firstSessionPerDate, localDate),
-    }),
-    [firstSessionPerDate, sessionId, localDate],
-  );
+export function useStreakChange({ localDate: currentDate, isFirstOfDate }) {
+  const { completedDates } = useProgress();
+  return useMemo(() => {
+    const after = calculateStreak({ completedDates, currentDate });
+    if (!isFirstOfDate) return { before: after, after };
+    const otherDates = completedDates.filter((date) => date !== currentDate);
+    return { before: calculateStreak({ completedDates: otherDates, currentDate }), after };
+  }, [completedDates, currentDate, isFirstOfDate]);
 }
 
 export function useAchievements() {

@@ -9,7 +9,13 @@ export function useSessionQuery(sessionId) {
   return useQuery({
     queryKey: ['records', 'session', sessionId],
     gcTime: 0,
-    queryFn: () => storage.sessions.getSession(sessionId),
+    async queryFn() {
+      const session = await storage.sessions.getSession(sessionId);
+      const [firstSession] = await storage.progress.listFirstCompletedSessionsOn([
+        session.localDate,
+      ]);
+      return { ...session, isFirstOfDate: firstSession?.id === sessionId };
+    },
   });
 }
 

@@ -17,12 +17,22 @@ export const MIGRATIONS = [
     plan_day_id TEXT AS (data ->> 'planDayId') STORED
   );
   CREATE INDEX sessions_by_start ON sessions (started_at);
-  CREATE INDEX sessions_by_date ON sessions (local_date, status, started_at, id);
+  CREATE INDEX sessions_by_date ON sessions (local_date);
   CREATE INDEX sessions_by_plan_day ON sessions (plan_day_id, status) WHERE plan_day_id IS NOT NULL;
   CREATE INDEX sessions_pending_sync ON sessions (id) WHERE sync_state = 'pending';
   CREATE INDEX sessions_pending_health ON sessions (id) WHERE health_state = 'pending';
 
-  -- An index over sessions, kept by the trigger: the earliest session that did each exercise.
+  -- The next two tables spare each launch a scan of sessions. Insert triggers suffice, because a
+  -- session is never deleted and only its effort changes.
+  CREATE TABLE completed_dates (
+    local_date TEXT PRIMARY KEY,
+    session_count INTEGER NOT NULL
+  ) WITHOUT ROWID;
+  CREATE TRIGGER index_session_date AFTER INSERT ON sessions WHEN NEW.status = 'completed' BEGIN
+    INSERT INTO completed_dates VALUES (NEW.local_date, 1)
+    ON CONFLICT DO UPDATE SET session_count = session_count + 1;
+  END;
+
   CREATE TABLE exercise_first_sessions (
     exercise_id TEXT PRIMARY KEY,
     session_id TEXT NOT NULL REFERENCES sessions,

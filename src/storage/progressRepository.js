@@ -5,9 +5,17 @@ export function createProgressRepository({ database }) {
   return {
     async countCompletedSessions() {
       const [{ sessionCount }] = await database.selectRows(
-        "SELECT count(*) AS sessionCount FROM sessions WHERE status = 'completed'",
+        'SELECT total(session_count) AS sessionCount FROM completed_dates',
       );
       return sessionCount;
+    },
+
+    // One JSON value crosses the native bridge faster than thousands of rows.
+    async listCompletedDates() {
+      const [{ dates }] = await database.selectRows(
+        'SELECT json_group_array(local_date) AS dates FROM completed_dates',
+      );
+      return JSON.parse(dates);
     },
 
     listEarliestCompletedSessions: (limit) =>
@@ -18,10 +26,12 @@ export function createProgressRepository({ database }) {
       ),
 
     // With min(), SQLite takes the other columns from the row that holds the minimum.
-    listFirstSessionPerDate: () =>
+    listFirstCompletedSessionsOn: (localDates) =>
       database.selectRows(
         `SELECT id, min(started_at) AS startedAt, local_date AS localDate FROM sessions
-         WHERE status = 'completed' GROUP BY local_date ORDER BY local_date`,
+         WHERE status = 'completed' AND local_date IN (SELECT value FROM json_each(?))
+         GROUP BY local_date ORDER BY local_date`,
+        [JSON.stringify(localDates)],
       ),
 
     listFirstSessionPerExercise: () =>

@@ -26,7 +26,7 @@ export async function syncAccount({ api, storage, billing }) {
   await storage.deviceValues.setValue('entitlement', entitlement);
 }
 
-/** Caches the server's entitlement for `purchase`, or Billing's if the server gives no verdict. */
+/** Caches the server's entitlement for `purchase`, or Billing's if the server does not respond. */
 export async function applyPurchase({ api, storage }, purchase) {
   const { entitlement } = await api.account
     .submitPurchase(purchase.purchaseToken)

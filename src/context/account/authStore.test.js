@@ -22,7 +22,7 @@ beforeEach(async () => {
 
 test('a 401 clears the credentials and keeps the database', async () => {
   await revokeToken(member);
-  await getAccount().refreshAll();
+  await getAccount().refreshAccountData();
   await closeAccount();
   expect(await services.credentialStore.load()).toBeNull();
   expect(services.databases.listNames()).toHaveLength(1);
@@ -33,7 +33,7 @@ test.each([
   ['account_deleted', () => member.sendRequest('DELETE', '/me')],
 ])('a 401 with the code %s cancels the reminders', async (_code, invalidateToken) => {
   await invalidateToken(member);
-  await getAccount().refreshAll();
+  await getAccount().refreshAccountData();
   await closeAccount();
   expect(services.reminders.calls).toEqual([{ method: 'cancel' }]);
 });

@@ -66,7 +66,7 @@ export async function openAccount({ services, credentials, onUnauthorized }) {
     },
   });
 
-  async function refreshAll() {
+  async function refreshAccountData() {
     invalidateQueries('server');
     schedulers.messages.requestRun();
     schedulers.health.requestRun();
@@ -99,7 +99,7 @@ export async function openAccount({ services, credentials, onUnauthorized }) {
     player,
     invalidateQueries,
     publishRecordChange,
-    refreshAll,
+    refreshAccountData,
     close,
   };
 }

@@ -1,23 +1,8 @@
-import {
-  ACHIEVEMENT_THRESHOLDS,
-  MS_PER_DAY,
-  NO_ENTITLEMENT,
-  isEntitlementActive,
-} from '@quickfire/domain';
+import { MS_PER_DAY, NO_ENTITLEMENT, isEntitlementActive } from '@quickfire/domain';
 import { loadCurrentPlan } from './loadCurrentPlan';
+import { loadProgress } from './loadProgress';
 
 const MS_PER_MINUTE = 60 * 1000;
-
-async function loadProgress({ progress }) {
-  return {
-    completedCount: await progress.countCompletedSessions(),
-    completedSessions: await progress.listEarliestCompletedSessions(
-      ACHIEVEMENT_THRESHOLDS.sessions.at(-1),
-    ),
-    firstSessionPerDate: await progress.listFirstSessionPerDate(),
-    firstSessionPerExercise: await progress.listFirstSessionPerExercise(),
-  };
-}
 
 /** These queries are loaded before the first screen renders, so their `data` is always defined. */
 export function createPreloadedQueries({ storage, clock, credentials }) {
@@ -33,7 +18,7 @@ export function createPreloadedQueries({ storage, clock, credentials }) {
     },
     needsFirstPull: {
       queryKey: ['device', 'needsFirstPull'],
-      queryFn: async () => credentials.isOnboarded && !(await getValue('isPhoneSetUp')),
+      queryFn: async () => credentials.isOnboarded && !(await getValue('isDeviceSetUp')),
     },
     membership: {
       queryKey: ['device', 'membership'],

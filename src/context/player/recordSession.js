@@ -8,9 +8,7 @@ export async function recordSession({ storage, session, currentDate }) {
   await storage.sessions.saveEndedSession(session, { isHealthPending: isCompleted && healthSync });
   if (!isCompleted) return;
 
-  const completedDates = (await storage.progress.listFirstSessionPerDate()).map(
-    ({ localDate }) => localDate,
-  );
+  const completedDates = await storage.progress.listCompletedDates();
   await storage.streaks.saveStreakSnapshot(calculateStreak({ completedDates, currentDate }));
 
   const plan = await loadCurrentPlan(storage);

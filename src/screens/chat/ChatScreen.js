@@ -40,7 +40,7 @@ function ChatHeader() {
 
 export function ChatScreen({ navigation }) {
   const styles = useStyles();
-  const { refreshAll } = useAccount();
+  const { refreshAccountData } = useAccount();
   const { isContentLocked, requireAccess } = useAccess();
   const threadQuery = useThreadQuery();
   const polling = useMessagePolling({ isEnabled: useIsFocused(), intervalMs: POLL_INTERVAL_MS });
@@ -66,7 +66,9 @@ export function ChatScreen({ navigation }) {
 
   return (
     <Screen background="surface" header={<ChatHeader />} footer={footer}>
-      {polling.data?.error && <ConnectionBanner error={polling.data.error} onRetry={refreshAll} />}
+      {polling.data?.error && (
+        <ConnectionBanner error={polling.data.error} onRetry={refreshAccountData} />
+      )}
       <View style={styles.thread}>
         {thread?.messages.length > 0 ? (
           <MessageList

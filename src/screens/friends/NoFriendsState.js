@@ -10,14 +10,14 @@ import { usePermission } from 'hooks/usePermission';
 import { useUser } from 'hooks/user';
 import { RADII, createStyleHook } from 'theme';
 
-function VacantStep({ height }) {
+function PlaceholderColumn({ height }) {
   const styles = useStyles();
   return (
     <Column isCentered gap={8}>
-      <Circle size={48} color="surface" style={styles.vacancy}>
+      <Circle size={48} color="surface" style={styles.placeholderAvatar}>
         <Icon name="add" size={24} color="primaryForeground" />
       </Circle>
-      <View style={[styles.step, styles.vacantStep, { height }]} />
+      <View style={[styles.step, styles.placeholderStep, { height }]} />
     </Column>
   );
 }
@@ -27,7 +27,7 @@ function PodiumIllustration() {
   const user = useUser();
   return (
     <Circle aria-hidden size={224} color="primaryContainer" style={styles.illustration}>
-      <VacantStep height={76} />
+      <PlaceholderColumn height={76} />
       <Column isCentered gap={6}>
         <Icon name="trophy" size={22} color="secondaryForeground" />
         <Avatar user={user} size={58} />
@@ -37,7 +37,7 @@ function PodiumIllustration() {
           </CompactText>
         </View>
       </Column>
-      <VacantStep height={60} />
+      <PlaceholderColumn height={60} />
     </Circle>
   );
 }
@@ -79,14 +79,18 @@ export function NoFriendsState() {
 
 const useStyles = createStyleHook(({ colors }) => ({
   illustration: { flexDirection: 'row', alignItems: 'flex-end', gap: 6, overflow: 'hidden' },
-  vacancy: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.primaryForeground },
+  placeholderAvatar: {
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.primaryForeground,
+  },
   step: {
     width: 64,
     borderTopLeftRadius: RADII.field,
     borderTopRightRadius: RADII.field,
     backgroundColor: colors.primaryFill,
   },
-  vacantStep: { opacity: 0.25 },
+  placeholderStep: { opacity: 0.25 },
   ownStep: { height: 108, paddingTop: 12 },
   actions: { alignSelf: 'stretch' },
 }));

@@ -9,19 +9,19 @@ import { ErrorState } from 'components/states';
 import { useAccount } from 'context/AccountContext';
 import { useAuth } from 'context/AuthContext';
 import { useAction } from 'hooks/useAction';
-import { useCompletePhoneSetup } from 'hooks/useCompletePhoneSetup';
+import { useCompleteDeviceSetup } from 'hooks/useCompleteDeviceSetup';
 
 /** Holds a returning member on a new phone until their history has arrived. */
 export function FirstSyncScreen() {
   const { schedulers } = useAccount();
   const [signOut] = useAction(useAuth().signOut);
-  const completePhoneSetup = useCompletePhoneSetup();
+  const completeDeviceSetup = useCompleteDeviceSetup();
   const { mutate: pullHistory, error } = useMutation({
     async mutationFn() {
       const run = await schedulers.records.requestRun();
       if (run.error) throw run.error;
       await schedulers.account.requestRun();
-      await completePhoneSetup();
+      await completeDeviceSetup();
     },
   });
 

@@ -14,7 +14,7 @@ import { GoalOptions, LevelOptions } from 'components/settings/trainingOptions';
 import { Text } from 'components/Text';
 import { useServices } from 'context/ServicesContext';
 import { useSaveProfile } from 'hooks/profile';
-import { useCompletePhoneSetup } from 'hooks/useCompletePhoneSetup';
+import { useCompleteDeviceSetup } from 'hooks/useCompleteDeviceSetup';
 import { useFieldForm } from 'hooks/useFieldForm';
 import { useHardwareBack } from 'hooks/useHardwareBack';
 import { WIDE_PAGE_MARGIN, createStyleHook } from 'theme';
@@ -24,7 +24,7 @@ export function OnboardingScreen() {
   const styles = useStyles();
   const { clock } = useServices();
   const saveProfile = useSaveProfile();
-  const completePhoneSetup = useCompletePhoneSetup();
+  const completeDeviceSetup = useCompleteDeviceSetup();
   const [stepIndex, setStepIndex] = useState(0);
   const [goal, setGoal] = useState(null);
   const [level, setLevel] = useState(null);
@@ -42,7 +42,7 @@ export function OnboardingScreen() {
         healthSync: false,
         createdAt: new Date(clock.getNowMs()).toISOString(),
       });
-      await completePhoneSetup();
+      await completeDeviceSetup();
     },
   });
 

@@ -10,7 +10,7 @@ import { CompactText } from 'components/Text';
 import { TextLink } from 'components/TextLink';
 import { formatWeekday } from 'format/dates';
 import { useAccess } from 'hooks/membership';
-import { useAchievements, useStreak } from 'hooks/progress';
+import { useAchievements, useProgress, useStreak } from 'hooks/progress';
 import { useCurrentDate } from 'hooks/usePreloadedData';
 import { RADII, TOUCH_TARGET_SIZE, createStyleHook } from 'theme';
 import { ChallengeCard } from './ChallengeCard';
@@ -39,6 +39,7 @@ function StreakPill({ dayCount }) {
 export function TodayScreen({ navigation }) {
   const currentDate = useCurrentDate();
   const streak = useStreak();
+  const { completedDates } = useProgress();
   const achievements = sortAchievementsByRecency(useAchievements()).slice(0, 3);
   const { isContentLocked } = useAccess();
 
@@ -57,10 +58,10 @@ export function TodayScreen({ navigation }) {
   return (
     <Screen header={header}>
       <ScrollContent>
-        <WeekStrip currentDate={currentDate} completedDates={streak.completedDates} />
+        <WeekStrip currentDate={currentDate} completedDates={completedDates} />
         <ChallengeCard
           streakDayCount={streak.current}
-          isDoneToday={streak.completedDates.has(currentDate)}
+          isDoneToday={completedDates.includes(currentDate)}
         />
         {isContentLocked(FEATURES.plans) ? <UpsellCard /> : <PlanCard />}
         <SectionHeader

@@ -29,7 +29,7 @@ export function WeekStrip({ currentDate, completedDates }) {
     <Card isRow gap={0} padding={10}>
       {listWeekDates(currentDate).map((localDate) => {
         const isToday = localDate === currentDate;
-        const isDone = completedDates.has(localDate);
+        const isDone = completedDates.includes(localDate);
         const label = `${isToday ? 'Today' : formatWeekday(localDate)}, ${isDone ? 'done' : 'not done'}`;
         return (
           <Column key={localDate} accessible aria-label={label} isFlexible isCentered gap={4}>
