@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { useTheme } from 'theme';
 import { Icon } from './Icon';
 import { Circle } from './layout';
 
-export function CheckCircle({ isChecked, style }) {
+export const CheckCircle = memo(function CheckCircle({ isChecked, style }) {
   const { colors } = useTheme();
   if (!isChecked)
     return <Circle size={24} style={{ borderWidth: 2, borderColor: colors.outline }} />;
@@ -11,4 +12,4 @@ export function CheckCircle({ isChecked, style }) {
       <Icon name="checkmark" size={16} color="onFill" />
     </Circle>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Icon } from './Icon';
 import { Circle } from './layout';
 
@@ -16,14 +17,14 @@ export const TONES = {
   overlayLight: { background: 'overlayLight', foreground: 'onFill' },
 };
 
-export function IconCircle({ icon, size, tone = 'primary', style }) {
+export const IconCircle = memo(function IconCircle({ icon, size, tone = 'primary', style }) {
   const { background, foreground } = TONES[tone];
   return (
     <Circle size={size} color={background} style={style}>
       <Icon name={icon} size={Math.round(size / 2)} color={foreground} />
     </Circle>
   );
-}
+});
 
 export function LockIcon({ size = 28, style }) {
   return <IconCircle icon="lock-closed" tone="lock" size={size} style={style} />;

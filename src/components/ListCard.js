@@ -1,12 +1,12 @@
-import { Children, Fragment } from 'react';
+import { Children, Fragment, memo } from 'react';
 import { View } from 'react-native';
 import { RADII, createStyleHook } from 'theme';
 import { Card } from './Card';
 
-export function Divider({ inset = 0, style }) {
+export const Divider = memo(function Divider({ inset = 0, style }) {
   const styles = useStyles();
   return <View style={[styles.divider, { marginLeft: inset }, style]} />;
-}
+});
 
 /** A card with a divider between its rows. */
 export function ListCard({ dividerInset = 62, children }) {

@@ -1,12 +1,12 @@
 import { MUSCLE_GROUP_LABELS } from 'catalog/labels';
-import { Column, Row } from '../layout';
+import { Column } from '../layout';
 import { Text } from '../Text';
 import { ExerciseThumbnail } from './ExerciseThumbnail';
 
-/** The thumbnail, name and muscle group that fill an exercise's list row. */
+/** The thumbnail, name and muscle group of an exercise. The parent lays them out as a row. */
 export function ExerciseLabel({ exercise, thumbnailSize = 48 }) {
   return (
-    <Row isFlexible>
+    <>
       <ExerciseThumbnail exercise={exercise} size={thumbnailSize} />
       <Column isFlexible>
         <Text variant="bodyStrong">{exercise.name}</Text>
@@ -16,6 +16,6 @@ export function ExerciseLabel({ exercise, thumbnailSize = 48 }) {
           {exercise.needsWall && ' · Wall'}
         </Text>
       </Column>
-    </Row>
+    </>
   );
 }

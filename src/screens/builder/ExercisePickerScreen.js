@@ -1,58 +1,36 @@
 import { WORKOUT_LIMITS } from '@quickfire/domain';
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { EXERCISES } from 'catalog/exercises';
+import { useState } from 'react';
 import { Button } from 'components/Button';
 import { ScreenHeader } from 'components/headers';
-import { ListCardCell } from 'components/ListCard';
 import { Screen } from 'components/Screen';
-import { useContentPadding } from 'components/ScrollContent';
-import { EmptyState } from 'components/states';
-import { TextField } from 'components/TextField';
 import { showToast } from 'components/toast';
 import { useServices } from 'context/ServicesContext';
 import { formatCount } from 'format/quantities';
 import { useAccess } from 'hooks/membership';
-import { PAGE_MARGIN } from 'theme';
+import { ExerciseSearchList } from './ExerciseSearchList';
 import { ITEM_LIMIT_MESSAGE } from './itemLimit';
-import { MuscleGroupChips } from './MuscleGroupChips';
 import { PickerRow } from './PickerRow';
-import { useExerciseFilter } from './useExerciseFilter';
 import { createDraftRows } from './useWorkoutDraft';
 
 export function ExercisePickerScreen({ navigation, route }) {
   const { rows } = route.params;
   const { crypto } = useServices();
   const { isContentLocked, requireAccess } = useAccess();
-  const contentPadding = useContentPadding();
-  const { exercises, query, muscleGroup, setQuery, setMuscleGroup, clearFilters } =
-    useExerciseFilter();
   const [selectedIds, setSelectedIds] = useState([]);
-  const listRef = useRef(null);
 
-  useEffect(() => {
-    listRef.current?.scrollToTop();
-  }, [query, muscleGroup]);
+  function toggleExercise(exercise) {
+    if (selectedIds.includes(exercise.id)) {
+      setSelectedIds(selectedIds.filter((id) => id !== exercise.id));
+    } else if (rows.length + selectedIds.length >= WORKOUT_LIMITS.itemCount.max) {
+      showToast(ITEM_LIMIT_MESSAGE, 'info');
+    } else {
+      requireAccess(exercise, () => setSelectedIds([...selectedIds, exercise.id]));
+    }
+  }
 
-  const toggleExercise = useCallback(
-    (exercise) => {
-      if (selectedIds.includes(exercise.id)) {
-        setSelectedIds(selectedIds.filter((id) => id !== exercise.id));
-      } else if (rows.length + selectedIds.length >= WORKOUT_LIMITS.itemCount.max) {
-        showToast(ITEM_LIMIT_MESSAGE, 'info');
-      } else {
-        requireAccess(exercise, () => setSelectedIds([...selectedIds, exercise.id]));
-      }
-    },
-    [requireAccess, rows, selectedIds],
-  );
-
-  const openDetail = useCallback(
-    (exercise) =>
-      requireAccess(exercise, () => navigation.navigate('Exercise', { exerciseId: exercise.id })),
-    [navigation, requireAccess],
-  );
+  function openDetail(exercise) {
+    requireAccess(exercise, () => navigation.navigate('Exercise', { exerciseId: exercise.id }));
+  }
 
   function addSelection() {
     navigation.popTo(
@@ -76,54 +54,17 @@ export function ExercisePickerScreen({ navigation, route }) {
 
   return (
     <Screen header={<ScreenHeader isModal title="Add exercises" />} footer={footer}>
-      <View style={styles.search}>
-        <TextField
-          label="Search exercises"
-          placeholder={`Search ${EXERCISES.length} exercises`}
-          icon="search"
-          value={query}
-          onChangeText={setQuery}
-          autoCapitalize="none"
-          autoCorrect={false}
-          clearButtonMode="while-editing"
-          returnKeyType="search"
-          frameStyle={styles.searchFrame}
-        />
-      </View>
-      <MuscleGroupChips value={muscleGroup} onChange={setMuscleGroup} />
-      <FlashList
-        ref={listRef}
-        data={exercises}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item, index }) => (
-          <ListCardCell index={index} rowCount={exercises.length} dividerInset={80}>
-            <PickerRow
-              exercise={item}
-              isSelected={selectedIds.includes(item.id)}
-              isLocked={isContentLocked(item)}
-              onToggle={toggleExercise}
-              onOpenDetail={openDetail}
-            />
-          </ListCardCell>
+      <ExerciseSearchList
+        renderRow={(exercise) => (
+          <PickerRow
+            exercise={exercise}
+            isSelected={selectedIds.includes(exercise.id)}
+            isLocked={isContentLocked(exercise)}
+            onToggle={toggleExercise}
+            onOpenDetail={openDetail}
+          />
         )}
-        ListEmptyComponent={
-          <EmptyState
-            icon="search-outline"
-            title="No exercises found"
-            message="Try another word or muscle group."
-          >
-            <Button label="Show all exercises" variant="tonal" onPress={clearFilters} />
-          </EmptyState>
-        }
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={contentPadding}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: PAGE_MARGIN, paddingTop: 2 },
-  searchFrame: { minHeight: 48 },
-});

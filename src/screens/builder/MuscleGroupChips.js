@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ScrollView, View } from 'react-native';
 import { MUSCLE_GROUP_LABELS } from 'catalog/labels';
 import { Text } from 'components/Text';
@@ -7,7 +8,7 @@ import { PAGE_MARGIN, RADII, createStyleHook } from 'theme';
 const CHIPS = [[null, 'All'], ...Object.entries(MUSCLE_GROUP_LABELS)];
 
 /** `value` is a muscle group, or null for all. */
-export function MuscleGroupChips({ value, onChange }) {
+export const MuscleGroupChips = memo(function MuscleGroupChips({ value, onChange }) {
   const styles = useStyles();
   return (
     <ScrollView
@@ -39,7 +40,7 @@ export function MuscleGroupChips({ value, onChange }) {
       })}
     </ScrollView>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
   list: { flexGrow: 0, flexShrink: 0 },

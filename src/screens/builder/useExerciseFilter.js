@@ -1,5 +1,5 @@
 import { createNameSearch, sortUnlockedFirst } from '@quickfire/domain';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { EXERCISES } from 'catalog/exercises';
 import { useMembership } from 'hooks/membership';
 
@@ -19,10 +19,10 @@ export function useExerciseFilter() {
     [searchByName, query, muscleGroup],
   );
 
-  function clearFilters() {
+  const clearFilters = useCallback(() => {
     setQuery('');
     setMuscleGroup(null);
-  }
+  }, []);
 
   return { exercises, query, muscleGroup, setQuery, setMuscleGroup, clearFilters };
 }
