@@ -1,4 +1,4 @@
-import { memo, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 import { useServices } from 'context/ServicesContext';
@@ -49,6 +49,8 @@ export const ExerciseFigure = memo(function ExerciseFigure({
   isSecondSide,
   style,
 }) {
+  // Building a new figure is the slowest part of a phase change, and must not delay its cue.
+  const imageKey = useDeferredValue(exercise.imageKey);
   return (
     <View
       accessible
@@ -56,7 +58,7 @@ export const ExerciseFigure = memo(function ExerciseFigure({
       aria-label={`${exercise.name} demonstration${isSecondSide ? ', second side' : ''}`}
       style={[style, isSecondSide && styles.mirrored]}
     >
-      <FigureFrames key={exercise.imageKey} imageKey={exercise.imageKey} isPaused={isPaused} />
+      <FigureFrames key={imageKey} imageKey={imageKey} isPaused={isPaused} />
     </View>
   );
 });
