@@ -1,6 +1,7 @@
 import { FEATURES, createPlan, isLocked } from '@quickfire/domain';
 import { useEffect, useEffectEvent } from 'react';
 import { LIBRARY_WORKOUTS } from 'catalog/workouts';
+import { loadCurrentPlan } from 'context/account/loadCurrentPlan';
 import { useAccount } from 'context/AccountContext';
 import { useServices } from 'context/ServicesContext';
 import { useMembership } from './membership';
@@ -41,8 +42,13 @@ export function useAutomaticFirstPlan() {
   const profile = useProfile();
   const plan = usePlan();
   const needsPlan = !isLocked(FEATURES.plans, useMembership()) && plan === null;
-  const [startPlan] = useAction(useStartPlan());
-  const startFirstPlan = useEffectEvent(() => startPlan(profile));
+  const { storage } = useAccount();
+  const startPlan = useStartPlan();
+  const [startPlanIfAbsent] = useAction(async () => {
+    // A pull in progress may have stored another phone's plan that the query has not read yet.
+    if (!(await loadCurrentPlan(storage))) await startPlan(profile);
+  });
+  const startFirstPlan = useEffectEvent(startPlanIfAbsent);
 
   useEffect(() => {
     if (needsPlan) startFirstPlan();

@@ -1,5 +1,6 @@
 import { PLAN_DAY_COUNT } from '@quickfire/domain';
 import { StyleSheet } from 'react-native';
+import { EXERCISES } from 'catalog/exercises';
 import { HeroScrollContent } from 'components/HeroScrollContent';
 import { IconCircle } from 'components/IconCircle';
 import { Column, Row } from 'components/layout';
@@ -19,7 +20,7 @@ const BENEFITS = [
   },
   {
     icon: 'fitness',
-    title: 'Every workout, 250+ exercises',
+    title: `Every workout, ${EXERCISES.length} exercises`,
     detail: 'Use any of them in your own workouts',
   },
   { icon: 'megaphone', title: 'All six instructors', detail: 'From calm coach to robot' },
