@@ -23,17 +23,17 @@ async function explainSystemSettings() {
   showToast('In the preview, permissions are in the dev panel.', 'info');
 }
 
+// expo-audio discards the promise of play(), which rejects when the browser blocks or cuts a sound.
+function ignorePlaybackRejections() {
+  const { play } = HTMLMediaElement.prototype;
+  HTMLMediaElement.prototype.play = function playIgnoringRejection() {
+    return play.call(this).catch(() => {});
+  };
+}
+
 /** Replacements for the services that a browser lacks. */
 export function createBrowserStandIns() {
-  // expo-audio discards the promise of play(), which rejects when the browser blocks or cuts a sound.
-  addEventListener('unhandledrejection', (event) => {
-    if (
-      event.reason instanceof DOMException &&
-      /play\(\)|supported source/.test(event.reason.message)
-    ) {
-      event.preventDefault();
-    }
-  });
+  ignorePlaybackRejections();
 
   const camera = createPermission('camera');
   return {

@@ -1,5 +1,5 @@
 /** Adds `done` to each day, `doneCount`, and `nextDay`, which is null when all days are done. */
-export function calculatePlanProgress(plan, completedPlanDayIds) {
+function calculatePlanProgress(plan, completedPlanDayIds) {
   const days = plan.days.map((day) => ({ ...day, done: completedPlanDayIds.has(day.id) }));
   return {
     ...plan,
