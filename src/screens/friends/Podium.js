@@ -36,7 +36,7 @@ function PodiumColumn({ entry, onOpenMenu }) {
           {rank}
         </CompactText>
       </Circle>
-      <CompactText variant="label" color="onFill" numberOfLines={2} isCentered style={styles.name}>
+      <CompactText variant="label" color="onFill" isCentered style={styles.name}>
         {getEntryName(entry)}
       </CompactText>
       <Column
