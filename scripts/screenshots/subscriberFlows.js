@@ -57,7 +57,7 @@ export async function capturePlayer({ subscriber, openPhone, saveScreenshot }) {
   await saveScreenshot('player-compact');
   await phone.tap('View plan');
   await saveScreenshot('player-docked');
-  await phone.page.clock.runFor(94_000);
+  await phone.page.clock.runFor(97_000);
   await phone.tap('Expand player');
   await saveScreenshot('player-rest');
   await phone.tap('Quit');

@@ -10,6 +10,7 @@ import { usePlayer, usePlayerState } from 'context/PlayerContext';
 import { useIsNarrowScreen } from 'hooks/screenSize';
 import { RADII, createStyleHook } from 'theme';
 import { Countdown } from './Countdown';
+import { hasLongName } from './hasLongName';
 import { getSkipWarning } from './hints';
 import { ItemSegments } from './ItemSegments';
 import { getPhaseAppearance } from './phaseAppearance';
@@ -62,7 +63,7 @@ export function CompactPlayer() {
             style={styles.countdown}
           />
           <CompactText
-            variant={isNarrow ? 'label' : 'headline'}
+            variant={isNarrow || hasLongName(position.exercise) ? 'label' : 'headline'}
             color="onFill"
             numberOfLines={isNarrow ? 3 : 2}
             style={styles.flexible}

@@ -13,6 +13,7 @@ import { useAction } from 'hooks/useAction';
 import { useHardwareBack } from 'hooks/useHardwareBack';
 import { RADII, createStyleHook } from 'theme';
 import { scaleTextStyle } from 'theme/typography';
+import { hasLongName } from './hasLongName';
 import { getCompletionHint } from './hints';
 import { PausedPanel } from './PausedPanel';
 import { getPhaseAppearance } from './phaseAppearance';
@@ -21,7 +22,6 @@ import { RunningPanel } from './RunningPanel';
 
 // The layout's sizes are for this window, and scale with the smaller ratio to it.
 const REFERENCE_WINDOW = { width: 390, height: 844 };
-const LONG_NAME_LENGTH = 16;
 
 // Keeps the last open state, so that the screen has content during its exit transition.
 function useLastOpenPlayerState() {
@@ -77,7 +77,7 @@ export function PlayerScreen() {
 
   const scale = Math.min(width / REFERENCE_WINDOW.width, height / REFERENCE_WINDOW.height);
   const { name } = position.exercise;
-  const titleScale = name.length > LONG_NAME_LENGTH ? 0.75 * scale : scale;
+  const titleScale = hasLongName(position.exercise) ? 0.75 * scale : scale;
   const { overline } = getPhaseAppearance(position);
 
   return (

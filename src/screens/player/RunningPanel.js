@@ -7,6 +7,7 @@ import { Touchable } from 'components/Touchable';
 import { usePlayer } from 'context/PlayerContext';
 import { useAnnouncement } from 'hooks/useAnnouncement';
 import { RADII, TOUCH_TARGET_SIZE, createStyleHook } from 'theme';
+import { hasLongName } from './hasLongName';
 import { getSkipWarning } from './hints';
 import { getPhaseAppearance } from './phaseAppearance';
 
@@ -18,7 +19,7 @@ function NextExerciseRow({ exercise, scale }) {
         Next
       </CompactText>
       <CompactText
-        variant={scale < 0.9 ? 'label' : 'titleSmall'}
+        variant={scale < 0.9 || (exercise && hasLongName(exercise)) ? 'label' : 'titleSmall'}
         adjustsFontSizeToFit
         style={styles.flexible}
       >
