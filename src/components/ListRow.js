@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon } from './Icon';
+import { Chevron } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -35,9 +35,7 @@ export function ListRow({
           </Text>
         )}
       </View>
-      {hasChevron && (
-        <Icon name="chevron-forward" size={18} color="onSurfaceMuted" style={styles.chevron} />
-      )}
+      {hasChevron && <Chevron style={styles.chevron} />}
     </Container>
   );
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { formatMinutes } from 'format/quantities';
 import { getPlanDayWorkout } from 'hooks/plan';
 import { ExerciseThumbnail } from './exercise/ExerciseThumbnail';
-import { Icon } from './Icon';
+import { Chevron } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -27,7 +27,7 @@ export function PlanDayRow({ plan, overline }) {
             {formatMinutes(durationSec)} · {workSec} s work
           </Text>
         </Column>
-        <Icon name="chevron-forward" size={18} color="onSurfaceMuted" />
+        <Chevron />
       </Row>
     </Touchable>
   );

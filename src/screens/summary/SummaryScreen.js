@@ -4,7 +4,7 @@ import { Button } from 'components/Button';
 import { Card } from 'components/Card';
 import { ScreenHeader } from 'components/headers';
 import { HeroScrollContent } from 'components/HeroScrollContent';
-import { Icon } from 'components/Icon';
+import { Chevron } from 'components/Icon';
 import { Column } from 'components/layout';
 import { Screen } from 'components/Screen';
 import { ScrollContent } from 'components/ScrollContent';
@@ -35,7 +35,7 @@ function NewAchievementCard({ achievement: { tier, icon, title, criterion }, onP
           {TIER_LABELS[tier]} · {criterion}
         </Text>
       </Column>
-      <Icon name="chevron-forward" size={18} color="onSurfaceMuted" />
+      <Chevron />
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Card } from 'components/Card';
-import { Icon } from 'components/Icon';
+import { Chevron } from 'components/Icon';
 import { IconCircle } from 'components/IconCircle';
 import { Column, Row } from 'components/layout';
 import { PlanDayRow } from 'components/PlanDayRow';
@@ -27,7 +27,7 @@ export function PlanCard() {
             All {plan.days.length} days done. Ready for a new one?
           </Text>
         </Column>
-        <Icon name="chevron-forward" size={18} color="onSurfaceMuted" />
+        <Chevron />
       </Card>
     );
   }

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { LIBRARY_WORKOUTS } from 'catalog/workouts';
 import { Card } from 'components/Card';
 import { SectionHeader, TabHeader } from 'components/headers';
-import { Icon } from 'components/Icon';
+import { Chevron } from 'components/Icon';
 import { IconButton } from 'components/IconButton';
 import { IconCircle } from 'components/IconCircle';
 import { Column } from 'components/layout';
@@ -49,7 +49,7 @@ export function WorkoutsScreen({ navigation }) {
                 Your exercises, your pace
               </Text>
             </Column>
-            <Icon name="chevron-forward" size={18} color="onSurfaceMuted" />
+            <Chevron />
           </Card>
         )}
         <SectionHeader title="Library">
