@@ -1,7 +1,6 @@
 import { isLocked } from '@quickfire/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
 import { useAccount } from 'context/AccountContext';
 import { useServices } from 'context/ServicesContext';
 import { formatShortDate } from 'format/dates';
@@ -26,15 +25,13 @@ export function useMembershipExpiryText() {
 export function useAccess() {
   const membership = useMembership();
   const navigation = useNavigation();
-  return useMemo(
-    () => ({
-      isContentLocked: (content) => isLocked(content, membership),
-      /** Calls `onUnlocked`, or opens the Paywall if `content` is locked. */
-      requireAccess: (content, onUnlocked) =>
-        isLocked(content, membership) ? navigation.navigate('Paywall') : onUnlocked(),
-    }),
-    [membership, navigation],
-  );
+  const isContentLocked = (content) => isLocked(content, membership);
+  return {
+    isContentLocked,
+    /** Calls `onUnlocked`, or opens the Paywall if `content` is locked. */
+    requireAccess: (content, onUnlocked) =>
+      isContentLocked(content) ? navigation.navigate('Paywall') : onUnlocked(),
+  };
 }
 
 /** The query's `data` is null when there is no offer. */
