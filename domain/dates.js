@@ -6,7 +6,9 @@ import utc from 'dayjs/plugin/utc.js';
 dayjs.extend(utc);
 dayjs.extend(isoWeek);
 
-export const MS_PER_DAY = 24 * 60 * 60 * 1000;
+export const MS_PER_MINUTE = 60 * 1000;
+export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
+export const MS_PER_DAY = 24 * MS_PER_HOUR;
 export const DAYS_PER_WEEK = 7;
 const LOCAL_DATE_FORMAT = 'YYYY-MM-DD';
 

@@ -1,4 +1,4 @@
-import { MS_PER_MINUTE } from './durations.js';
+import { MS_PER_MINUTE } from '@quickfire/domain';
 
 const CLEANUP_INTERVAL_MS = 10 * MS_PER_MINUTE;
 

@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { MS_PER_DAY, parseUsername } from '@quickfire/domain';
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE, parseUsername } from '@quickfire/domain';
 import { computeSha256 } from '../crypto.js';
-import { MS_PER_HOUR, MS_PER_MINUTE } from '../durations.js';
 import { assertError, assertNotStored, countParallelStatuses } from '../test/assertions.js';
 import { pushChanges } from '../test/memberActions.js';
 import { createChange } from '../test/syncChanges.js';

@@ -1,7 +1,11 @@
 import { randomInt, timingSafeEqual } from 'node:crypto';
-import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '@quickfire/domain';
+import {
+  MS_PER_HOUR,
+  MS_PER_MINUTE,
+  SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_LIFETIME_MINUTES,
+} from '@quickfire/domain';
 import { computeKeyedHash } from '../crypto.js';
-import { MS_PER_HOUR, MS_PER_MINUTE } from '../durations.js';
 import { ApiError } from '../errors.js';
 import { consumeQuota } from './quotas.js';
 

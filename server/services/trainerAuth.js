@@ -1,5 +1,5 @@
+import { MS_PER_HOUR } from '@quickfire/domain';
 import { computeSha256, generateToken } from '../crypto.js';
-import { MS_PER_HOUR } from '../durations.js';
 import { createSignInCodeService } from './signInCodes.js';
 
 export const TRAINER_TOKEN_LIFETIME_MS = 12 * MS_PER_HOUR;

@@ -1,5 +1,4 @@
-import { calculateStreak } from '@quickfire/domain';
-import { MS_PER_HOUR } from '../durations.js';
+import { MS_PER_HOUR, calculateStreak } from '@quickfire/domain';
 import { ApiError } from '../errors.js';
 import { presentPublicUser } from './userViews.js';
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { beforeEach, it } from 'node:test';
-import { MS_PER_HOUR } from '../durations.js';
+import { MS_PER_HOUR } from '@quickfire/domain';
 import { assertError } from '../test/assertions.js';
 import { createConsoleClient } from '../test/consoleClient.js';
 import { describeApi } from '../test/testApi.js';

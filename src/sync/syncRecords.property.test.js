@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { EFFORT_RATINGS } from '@quickfire/domain';
+import { EFFORT_RATINGS, MS_PER_HOUR } from '@quickfire/domain';
 import * as fc from 'fast-check';
 import { recordSession } from 'context/player/recordSession';
 import { openStorage } from 'storage';
@@ -7,7 +7,7 @@ import { dropRequest, dropResponse } from '../../test/doubles/FakeNetwork';
 import { createTestMember, listServerRecords } from '../../test/support/members';
 import { openPhone } from '../../test/support/openPhone';
 import { buildSessionRecord, buildWorkout } from '../../test/support/records';
-import { MS_PER_HOUR, advanceClock, installFakeTimers } from '../../test/support/time';
+import { advanceClock, installFakeTimers } from '../../test/support/time';
 import { syncRecords } from './syncRecords';
 
 const PHONE_COUNT = 3;

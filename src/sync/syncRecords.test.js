@@ -1,9 +1,9 @@
-import { MAX_SYNC_BATCH_SIZE, addDays, calculateStreak } from '@quickfire/domain';
+import { MAX_SYNC_BATCH_SIZE, MS_PER_HOUR, addDays, calculateStreak } from '@quickfire/domain';
 import { dropRequest, dropResponse } from '../../test/doubles/FakeNetwork';
 import { createTestMember, listServerRecords } from '../../test/support/members';
 import { openPhone } from '../../test/support/openPhone';
 import { buildSessionRecord, buildWorkout } from '../../test/support/records';
-import { CURRENT_DATE, MS_PER_HOUR, installFakeTimers } from '../../test/support/time';
+import { CURRENT_DATE, installFakeTimers } from '../../test/support/time';
 import { syncRecords } from './syncRecords';
 
 let member;

@@ -1,10 +1,9 @@
-import { MS_PER_DAY } from '@quickfire/domain';
+import { MS_PER_DAY, MS_PER_MINUTE } from '@quickfire/domain';
 import { screen } from '@testing-library/react-native';
 import { createBilling } from 'services/billing';
 import { advanceSeconds, launchAsMember, reopenApp, restartApp, setOnline } from '../support/app';
 import { openTab, pressButton } from '../support/interactions';
 import { buildPlanInProgress, buildWorkout } from '../support/records';
-import { MS_PER_MINUTE } from '../support/time';
 
 describe('the Paywall', () => {
   let member;

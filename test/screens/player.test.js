@@ -1,3 +1,4 @@
+import { MS_PER_MINUTE } from '@quickfire/domain';
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Path } from 'react-native-svg';
@@ -22,7 +23,6 @@ import {
 } from '../support/interactions';
 import { listServerRecords } from '../support/members';
 import { buildWorkout } from '../support/records';
-import { MS_PER_MINUTE } from '../support/time';
 
 // Counts the renders of the part of Today that subscribes to the Player.
 jest.mock('screens/today/ChallengeCard', () => ({

@@ -1,4 +1,4 @@
-import { MS_PER_DAY, addDays } from '@quickfire/domain';
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE, addDays } from '@quickfire/domain';
 import { screen } from '@testing-library/react-native';
 import { advanceSeconds, launchAsMember, reopenApp } from '../support/app';
 import {
@@ -14,7 +14,7 @@ import {
 } from '../support/interactions';
 import { listServerRecords } from '../support/members';
 import { buildSessionHistory, buildSessionRecord, buildWorkout } from '../support/records';
-import { CURRENT_DATE, MS_PER_HOUR, MS_PER_MINUTE } from '../support/time';
+import { CURRENT_DATE } from '../support/time';
 
 const FOUR_DAY_STREAK = buildSessionHistory({
   lastDate: addDays(CURRENT_DATE, -1),

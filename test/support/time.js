@@ -1,8 +1,6 @@
 // A Wednesday. The test server keeps the real time, so the date is far enough ahead for a
 // membership that is active on the phone to be active on the server too.
 export const CURRENT_DATE = '2099-06-10';
-export const MS_PER_MINUTE = 60 * 1000;
-export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
 
 /** Fakes the timers and sets the time to noon UTC on CURRENT_DATE. Real I/O still completes. */
 export function installFakeTimers() {

@@ -1,8 +1,6 @@
-import { MS_PER_DAY, NO_ENTITLEMENT, isEntitlementActive } from '@quickfire/domain';
+import { MS_PER_DAY, MS_PER_MINUTE, NO_ENTITLEMENT, isEntitlementActive } from '@quickfire/domain';
 import { loadCurrentPlan } from './loadCurrentPlan';
 import { loadProgress } from './loadProgress';
-
-const MS_PER_MINUTE = 60 * 1000;
 
 /** These queries are loaded before the first screen renders, so their `data` is always defined. */
 export function createPreloadedQueries({ storage, clock, credentials }) {

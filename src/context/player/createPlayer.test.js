@@ -1,15 +1,10 @@
+import { MS_PER_HOUR, MS_PER_MINUTE } from '@quickfire/domain';
 import { findInstructor } from 'catalog/instructors';
 import { LIBRARY_WORKOUTS, resolveWorkout } from 'catalog/workouts';
 import { openStorage } from 'storage';
 import { createTestServices } from '../../../test/doubles/createTestServices';
 import { buildWorkout } from '../../../test/support/records';
-import {
-  CURRENT_DATE,
-  MS_PER_HOUR,
-  MS_PER_MINUTE,
-  advanceClock,
-  installFakeTimers,
-} from '../../../test/support/time';
+import { CURRENT_DATE, advanceClock, installFakeTimers } from '../../../test/support/time';
 import { createPlayer } from './createPlayer';
 
 const READY_SEC = 10;

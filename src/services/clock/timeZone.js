@@ -1,6 +1,6 @@
+import { MS_PER_MINUTE } from '@quickfire/domain';
 import { getCalendars } from 'expo-localization';
 
-const MS_PER_MINUTE = 60000;
 const ZONE_CACHE_DURATION_MS = 1000;
 // Matches '01/08/2027, 03:05'. The separator between date and time depends on the engine.
 const DATE_TIME_PATTERN = /^(\d+)\/(\d+)\/(\d{4})\D+(\d+):(\d+)$/;
