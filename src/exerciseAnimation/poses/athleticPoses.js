@@ -1,31 +1,10 @@
-import { HANDS_BEHIND_HEAD, STANDING_POSE } from './basePoses.js';
+import { FIST, HANDS_BEHIND_HEAD, STANDING_POSE } from './basePoses.js';
 
-export const FIST = { roll: 90, fingerFlexionRatio: 1 };
 export const ARMS_BENT = { ...FIST, direction: [30], flexion: 88 };
 export const ARMS_IN_GUARD = { ...FIST, direction: [92, -20], flexion: 126, swivel: 20 };
-export const ARMS_AT_SIDES = { direction: [10, 88], flexion: 10, swivel: 80, roll: 60 };
-
-// Orthodox stance: the left foot leads.
-export const BOXING_STANCE_POSE = {
-  pelvisPosition: [0, 85, 0],
-  torsoRotation: [5, 0, 22],
-  spineRotation: [5],
-  headRotation: [-2, 0, -20],
-  leftArm: { ...ARMS_IN_GUARD, direction: [96, 5], flexion: 116 },
-  rightArm: ARMS_IN_GUARD,
-  leftLeg: { target: [34, 0, 13], yaw: -12, swivel: 10 },
-  rightLeg: { target: [-18, 0, 21], yaw: 35, pitch: 14 },
-};
-
-export const SQUARE_GUARD_POSE = {
-  pelvisPosition: [-3, 85, 0],
-  torsoRotation: [6],
-  arms: ARMS_IN_GUARD,
-  legs: { target: [12, 0, 27], yaw: 14, swivel: 8 },
-};
 
 // The phases of a two-footed jump from STANDING_POSE.
-export const JUMP_LOAD_POSE = {
+export const JUMP_CROUCH_POSE = {
   pelvisPosition: [-18, 68, 0],
   torsoRotation: [38],
   headRotation: [-22],
@@ -46,7 +25,7 @@ export const TUCK_POSE = {
   legs: { direction: [56, 4], flexion: 126, pitch: 30 },
 };
 
-export const FRONT_KICK_CHAMBER_POSE = {
+const FRONT_KICK_FLEXED_POSE = {
   pelvisPosition: [0, 89, -6],
   torsoRotation: [-4],
   spineRotation: [6],
@@ -54,7 +33,7 @@ export const FRONT_KICK_CHAMBER_POSE = {
   durationSec: 0.32,
   isEased: false,
 };
-export const FRONT_KICK_POSE = {
+const FRONT_KICK_EXTENDED_POSE = {
   pelvisPosition: [3, 89, -6],
   torsoRotation: [-16],
   spineRotation: [8],
@@ -63,6 +42,11 @@ export const FRONT_KICK_POSE = {
   holdSec: 0.08,
   durationSec: 0.22,
 };
+export const FRONT_KICK_KEYFRAMES = [
+  { ...FRONT_KICK_FLEXED_POSE, durationSec: 0.2 },
+  FRONT_KICK_EXTENDED_POSE,
+  FRONT_KICK_FLEXED_POSE,
+];
 
 export const CROSS_CRUNCH_POSE = {
   pelvisPosition: [-3, 89.5, -7],

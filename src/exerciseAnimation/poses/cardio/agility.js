@@ -3,7 +3,7 @@ import { ARMS_BENT } from '../athleticPoses.js';
 import { ARM_SWING_BACK, ARM_SWING_FORWARD } from '../basePoses.js';
 
 const SHUFFLE_LEG = { yaw: 12, swivel: 14 };
-const READY_POSE = {
+const ATHLETIC_STANCE_POSE = {
   torsoRotation: [30],
   headRotation: [-22],
   arms: { direction: [84, 0], flexion: 104, swivel: 22, roll: 80, fingerFlexionRatio: 0.8 },
@@ -40,7 +40,7 @@ export const AGILITY_MOTIONS = [
     camera: { yaw: 50 },
     thumbnailKeyframeIndex: 3,
     basePose: {
-      ...READY_POSE,
+      ...ATHLETIC_STANCE_POSE,
       legs: { target: [10, 0, 30], yaw: 14, pitch: 20, swivel: 12 },
       durationSec: 0.09,
     },
@@ -55,7 +55,7 @@ export const AGILITY_MOTIONS = [
   {
     id: 'lateral-shuffle',
     camera: { yaw: 78 },
-    basePose: { ...READY_POSE, durationSec: 0.25, arcHeight: 3 },
+    basePose: { ...ATHLETIC_STANCE_POSE, durationSec: 0.25, arcHeight: 3 },
     keyframes: alternateSides([
       {
         pelvisPosition: [-16, 73, -46],

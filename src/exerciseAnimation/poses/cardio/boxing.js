@@ -1,7 +1,25 @@
 import { alternateSides } from '../alternateSides.js';
-import { ARMS_IN_GUARD, BOXING_STANCE_POSE, FIST, SQUARE_GUARD_POSE } from '../athleticPoses.js';
+import { ARMS_IN_GUARD } from '../athleticPoses.js';
+import { FIST } from '../basePoses.js';
 
-const PIVOTED_LEG = { ...SQUARE_GUARD_POSE.legs, yaw: -22, pitch: 36, swivel: 0 };
+// The left foot is in front.
+const STAGGERED_STANCE_POSE = {
+  pelvisPosition: [0, 85, 0],
+  torsoRotation: [5, 0, 22],
+  spineRotation: [5],
+  headRotation: [-2, 0, -20],
+  leftArm: { ...ARMS_IN_GUARD, direction: [96, 5], flexion: 116 },
+  rightArm: ARMS_IN_GUARD,
+  leftLeg: { target: [34, 0, 13], yaw: -12, swivel: 10 },
+  rightLeg: { target: [-18, 0, 21], yaw: 35, pitch: 14 },
+};
+const PARALLEL_STANCE_POSE = {
+  pelvisPosition: [-3, 85, 0],
+  torsoRotation: [6],
+  arms: ARMS_IN_GUARD,
+  legs: { target: [12, 0, 27], yaw: 14, swivel: 8 },
+};
+const PIVOTED_LEG = { ...PARALLEL_STANCE_POSE.legs, yaw: -22, pitch: 36, swivel: 0 };
 const FIST_AT_TOP = { direction: [122, -17], flexion: 96, swivel: 72, fingerFlexionRatio: 1 };
 const FIST_AT_FRONT = { direction: [104, -13], flexion: 86, swivel: 86, fingerFlexionRatio: 1 };
 const FIST_AT_BOTTOM = { direction: [88, -16], flexion: 108, swivel: 98, fingerFlexionRatio: 1 };
@@ -17,7 +35,7 @@ export const BOXING_MOTIONS = [
   {
     id: 'jab-cross',
     camera: { yaw: 20 },
-    basePose: { ...BOXING_STANCE_POSE, durationSec: 0.26 },
+    basePose: { ...STAGGERED_STANCE_POSE, durationSec: 0.26 },
     keyframes: [
       { holdSec: 0.25 },
       {
@@ -35,7 +53,7 @@ export const BOXING_MOTIONS = [
         headRotation: [-4, 0, 30],
         leftArm: ARMS_IN_GUARD,
         rightArm: { direction: [104, 26], flexion: 10, swivel: 30, fingerFlexionRatio: 1 },
-        rightLeg: { ...BOXING_STANCE_POSE.rightLeg, yaw: 0, pitch: 45 },
+        rightLeg: { ...STAGGERED_STANCE_POSE.rightLeg, yaw: 0, pitch: 45 },
         holdSec: 0.08,
         durationSec: 0.3,
       },
@@ -45,7 +63,7 @@ export const BOXING_MOTIONS = [
     id: 'uppercuts',
     camera: { yaw: 38 },
     thumbnailKeyframeIndex: 3,
-    basePose: { ...SQUARE_GUARD_POSE, durationSec: 0.32 },
+    basePose: { ...PARALLEL_STANCE_POSE, durationSec: 0.32 },
     keyframes: alternateSides([
       {
         pelvisPosition: [-8, 77, 3],
@@ -70,7 +88,7 @@ export const BOXING_MOTIONS = [
     id: 'hooks',
     camera: { yaw: 88, pitch: 12 },
     thumbnailKeyframeIndex: 2,
-    basePose: { ...SQUARE_GUARD_POSE, durationSec: 0.26 },
+    basePose: { ...PARALLEL_STANCE_POSE, durationSec: 0.26 },
     keyframes: alternateSides([
       {},
       {
@@ -96,7 +114,7 @@ export const BOXING_MOTIONS = [
     id: 'speed-bag',
     camera: { yaw: 72, pitch: 14 },
     thumbnailKeyframeIndex: 2,
-    basePose: { ...SQUARE_GUARD_POSE, torsoRotation: [2], durationSec: 0.13, isEased: false },
+    basePose: { ...PARALLEL_STANCE_POSE, torsoRotation: [2], durationSec: 0.13, isEased: false },
     // One and a half circles per side, so the mirrored keyframes continue the same rotation.
     keyframes: alternateSides([
       { pelvisPosition: [0, 84, 0], leftArm: FIST_AT_BOTTOM, rightArm: FIST_AT_TOP },

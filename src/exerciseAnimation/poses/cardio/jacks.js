@@ -1,7 +1,7 @@
 import { alternateSides } from '../alternateSides.js';
-import { ARMS_AT_SIDES } from '../athleticPoses.js';
 import { HANDS_CLASPED, STANDING_POSE } from '../basePoses.js';
 
+const ARMS_AT_SIDES = { direction: [10, 88], flexion: 10, swivel: 80, roll: 60 };
 const ARMS_RAISED = { direction: [148, 88], flexion: 20, swivel: 20, roll: 70 };
 const ARMS_SPREAD = { direction: [90, 88], flexion: 8, swivel: 60 };
 const FEET_APART_POSE = {

@@ -1,16 +1,15 @@
 import { alternateSides } from '../alternateSides.js';
-import { ARMS_BENT, FIST, JUMP_LOAD_POSE, TAKE_OFF_POSE, TUCK_POSE } from '../athleticPoses.js';
-import { HANDS_ON_HIPS, STANDING_POSE } from '../basePoses.js';
+import { ARMS_BENT, JUMP_CROUCH_POSE, TAKE_OFF_POSE, TUCK_POSE } from '../athleticPoses.js';
+import { FIST, HANDS_ON_HIPS, STANDING_POSE } from '../basePoses.js';
 
 const STAR_TAKE_OFF_POSE = {
   ...TAKE_OFF_POSE,
   arms: { direction: [60, 75], flexion: 15, roll: 70 },
 };
 const TUCK_TAKE_OFF_POSE = { ...TAKE_OFF_POSE, arms: { direction: [60, 10], flexion: 60 } };
-const ROPE_ARM = { ...FIST, swivel: -15, roll: 140 };
-const LIFTED_LEG = { direction: [-28], flexion: 100, pitch: 25 };
+const JUMP_ROPE_ARMS = { ...FIST, swivel: -15, roll: 140 };
 
-export const JUMP_MOTIONS = [
+export const CARDIO_JUMP_MOTIONS = [
   {
     id: 'star-jump',
     camera: { yaw: 70 },
@@ -39,7 +38,7 @@ export const JUMP_MOTIONS = [
     thumbnailKeyframeIndex: 2,
     basePose: { ...STANDING_POSE, durationSec: 0.27 },
     keyframes: [
-      { ...JUMP_LOAD_POSE, holdSec: 0.2 },
+      { ...JUMP_CROUCH_POSE, holdSec: 0.2 },
       TUCK_TAKE_OFF_POSE,
       TUCK_POSE,
       { ...TUCK_TAKE_OFF_POSE, durationSec: 0.36 },
@@ -53,22 +52,22 @@ export const JUMP_MOTIONS = [
     keyframes: [
       {
         pelvisPosition: [-1, 88, 0],
-        arms: { ...ROPE_ARM, direction: [56, 52], flexion: 92 },
+        arms: { ...JUMP_ROPE_ARMS, direction: [56, 52], flexion: 92 },
         legs: { target: [8, 0, 8], pitch: 12 },
       },
       {
         pelvisPosition: [0, 95.5, 0],
-        arms: { ...ROPE_ARM, direction: [48, 42], flexion: 66 },
+        arms: { ...JUMP_ROPE_ARMS, direction: [48, 42], flexion: 66 },
         isEased: false,
       },
       {
         pelvisPosition: [0, 105, 0],
-        arms: { ...ROPE_ARM, direction: [40, 58], flexion: 58 },
+        arms: { ...JUMP_ROPE_ARMS, direction: [40, 58], flexion: 58 },
         legs: { direction: [-2], flexion: 24, pitch: 28 },
       },
       {
         pelvisPosition: [0, 95.5, 0],
-        arms: { ...ROPE_ARM, direction: [44, 70], flexion: 84 },
+        arms: { ...JUMP_ROPE_ARMS, direction: [44, 70], flexion: 84 },
         isEased: false,
       },
     ],
@@ -118,7 +117,7 @@ export const JUMP_MOTIONS = [
       torsoRotation: [4],
       arms: HANDS_ON_HIPS,
       leftLeg: { target: [10, 0, 4], pitch: 32 },
-      rightLeg: LIFTED_LEG,
+      rightLeg: { direction: [-28], flexion: 100, pitch: 25 },
       durationSec: 0.16,
     },
     keyframes: [

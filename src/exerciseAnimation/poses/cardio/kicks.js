@@ -1,6 +1,6 @@
 import { alternateSides } from '../alternateSides.js';
-import { ARMS_IN_GUARD, FIST, FRONT_KICK_CHAMBER_POSE, FRONT_KICK_POSE } from '../athleticPoses.js';
-import { STANDING_POSE } from '../basePoses.js';
+import { ARMS_IN_GUARD, FRONT_KICK_KEYFRAMES } from '../athleticPoses.js';
+import { FIST, STANDING_POSE } from '../basePoses.js';
 
 const KICK_STANCE_POSE = {
   ...STANDING_POSE,
@@ -8,7 +8,7 @@ const KICK_STANCE_POSE = {
   arms: ARMS_IN_GUARD,
   durationSec: 0.32,
 };
-const SIDE_KICK_CHAMBER_POSE = {
+const SIDE_KICK_FLEXED_POSE = {
   pelvisPosition: [0, 90, -8],
   torsoRotation: [4, -14],
   headRotation: [0, 8, 30],
@@ -21,12 +21,7 @@ export const KICK_MOTIONS = [
     camera: { yaw: 20 },
     thumbnailKeyframeIndex: 2,
     basePose: KICK_STANCE_POSE,
-    keyframes: alternateSides([
-      { holdSec: 0.1 },
-      { ...FRONT_KICK_CHAMBER_POSE, durationSec: 0.2 },
-      FRONT_KICK_POSE,
-      FRONT_KICK_CHAMBER_POSE,
-    ]),
+    keyframes: alternateSides([{ holdSec: 0.1 }, ...FRONT_KICK_KEYFRAMES]),
   },
   {
     id: 'side-kick',
@@ -35,7 +30,7 @@ export const KICK_MOTIONS = [
     basePose: { ...KICK_STANCE_POSE, legs: { target: [11, 0, 17], yaw: 28 } },
     keyframes: alternateSides([
       { holdSec: 0.15, durationSec: 0.4 },
-      { ...SIDE_KICK_CHAMBER_POSE, durationSec: 0.24 },
+      { ...SIDE_KICK_FLEXED_POSE, durationSec: 0.24 },
       {
         pelvisPosition: [0, 92.5, -7],
         torsoRotation: [4, -36],
@@ -45,13 +40,12 @@ export const KICK_MOTIONS = [
         holdSec: 0.1,
         durationSec: 0.26,
       },
-      { ...SIDE_KICK_CHAMBER_POSE, durationSec: 0.4 },
+      { ...SIDE_KICK_FLEXED_POSE, durationSec: 0.4 },
     ]),
   },
   {
     id: 'knee-strike',
     camera: { yaw: 24 },
-
     basePose: { ...STANDING_POSE, durationSec: 0.45, holdSec: 0.05, arcHeight: 2 },
     keyframes: [
       {

@@ -1,7 +1,7 @@
 import { alternateSides } from '../alternateSides.js';
 import { HIGH_PLANK_POSE } from '../basePoses.js';
 
-const KNEE_UNDER_HIP_POSE = {
+const MID_KNEE_DRIVE_POSE = {
   pelvisPosition: [-6, 53, 0],
   torsoRotation: [85, 0, 16],
   spineRotation: [4, 0, -16],
@@ -15,7 +15,7 @@ const PLANK_JACK_FLIGHT_POSE = {
   isEased: false,
 };
 
-export const PLANK_MOTIONS = [
+export const CARDIO_PLANK_MOTIONS = [
   {
     id: 'mountain-climber',
     hasMat: true,
@@ -39,7 +39,7 @@ export const PLANK_MOTIONS = [
     basePose: { ...HIGH_PLANK_POSE, headRotation: [-12], durationSec: 0.22 },
     keyframes: alternateSides([
       { pelvisPosition: [-2, 47, 0], torsoRotation: [79] },
-      KNEE_UNDER_HIP_POSE,
+      MID_KNEE_DRIVE_POSE,
       {
         pelvisPosition: [-5, 50, 0],
         torsoRotation: [79.5, 0, 36],
@@ -47,7 +47,7 @@ export const PLANK_MOTIONS = [
         leftLeg: { direction: [72, -2], flexion: 130, swivel: -10, pitch: 45 },
         holdSec: 0.1,
       },
-      KNEE_UNDER_HIP_POSE,
+      MID_KNEE_DRIVE_POSE,
     ]),
   },
   {

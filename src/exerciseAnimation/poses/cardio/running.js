@@ -1,6 +1,6 @@
 import { alternateSides } from '../alternateSides.js';
-import { ARMS_BENT, FIST } from '../athleticPoses.js';
-import { ARM_SWING_BACK, ARM_SWING_FORWARD, STANDING_POSE } from '../basePoses.js';
+import { ARMS_BENT } from '../athleticPoses.js';
+import { ARM_SWING_BACK, ARM_SWING_FORWARD, FIST, STANDING_POSE } from '../basePoses.js';
 
 const RUNNING_POSE = {
   pelvisPosition: [0, 93, 0],

@@ -1,6 +1,5 @@
 import { alternateSides } from '../alternateSides.js';
-import { FIST } from '../athleticPoses.js';
-import { HANDS_ON_HIPS, STANDING_POSE } from '../basePoses.js';
+import { FIST, HANDS_ON_HIPS, STANDING_POSE } from '../basePoses.js';
 
 const HANDS_CLAPPING = {
   direction: [72, -22],

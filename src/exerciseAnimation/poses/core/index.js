@@ -5,7 +5,7 @@ import { LEG_LIFT_MOTIONS } from './legLifts.js';
 import { MOVING_PLANK_MOTIONS } from './movingPlanks.js';
 import { OBLIQUE_MOTIONS } from './obliques.js';
 import { PILATES_MOTIONS } from './pilates.js';
-import { PLANK_MOTIONS } from './planks.js';
+import { STATIC_PLANK_MOTIONS } from './planks.js';
 import { SIDE_PLANK_MOTIONS } from './sidePlanks.js';
 import { SIT_UP_MOTIONS } from './sitUps.js';
 import { STANDING_CORE_MOTIONS } from './standing.js';
@@ -17,7 +17,7 @@ export const CORE_MOTIONS = [
   ...LEG_LIFT_MOTIONS,
   ...BALANCE_MOTIONS,
   ...PILATES_MOTIONS,
-  ...PLANK_MOTIONS,
+  ...STATIC_PLANK_MOTIONS,
   ...MOVING_PLANK_MOTIONS,
   ...SIDE_PLANK_MOTIONS,
   ...BACK_EXTENSION_MOTIONS,

@@ -36,7 +36,7 @@ export const LEG_LIFT_MOTIONS = [
     id: 'single-leg-lower',
     hasMat: true,
     basePose: { ...SUPINE_POSE, legs: LEGS_VERTICAL, durationSec: 1.2 },
-    keyframes: [{}, { rightLeg: LEGS_LOW }, {}, { leftLeg: LEGS_LOW }],
+    keyframes: alternateSides([{}, { rightLeg: LEGS_LOW }]),
   },
   {
     id: 'toe-tap',

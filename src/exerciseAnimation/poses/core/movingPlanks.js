@@ -6,7 +6,7 @@ const HIP_DIP_POSE = {
   torsoRotation: [74, -38, -56],
   spineRotation: [-22, 27, 55],
 };
-const LEG_LIFT_POSE = { rightLeg: { direction: [-24], pitch: 20 }, holdSec: 0.3 };
+const PLANK_LEG_LIFT_POSE = { rightLeg: { direction: [-24], pitch: 20 }, holdSec: 0.3 };
 const ARM_REACH_POSE = { leftArm: { direction: [165], flexion: 4 }, holdSec: 0.4 };
 const KNEE_TO_ELBOW_POSE = {
   pelvisPosition: [-1, 43, 0],
@@ -38,7 +38,7 @@ export const MOVING_PLANK_MOTIONS = [
     id: 'plank-leg-lift',
     hasMat: true,
     basePose: { ...FOREARM_PLANK_POSE, durationSec: 0.7 },
-    keyframes: alternateSides([{}, LEG_LIFT_POSE]),
+    keyframes: alternateSides([{}, PLANK_LEG_LIFT_POSE]),
   },
   {
     id: 'plank-reach',

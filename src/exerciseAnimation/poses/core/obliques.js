@@ -21,7 +21,7 @@ const HEEL_TOUCH_POSE = {
   rightArm: { direction: [35, 69], flexion: 2, roll: 80 },
   leftArm: { direction: [21, -32], flexion: 15, roll: 80 },
 };
-const WIPER_POSE = {
+const HIP_ROTATION_POSE = {
   pelvisPosition: [0, 15, 3],
   torsoRotation: [-96, 0, 52],
   spineRotation: [0, 0, -52],
@@ -91,6 +91,6 @@ export const OBLIQUE_MOTIONS = [
       legs: { direction: [84, -2], pitch: 30 },
       durationSec: 1,
     },
-    keyframes: alternateSides([{ isEased: false }, WIPER_POSE]),
+    keyframes: alternateSides([{ isEased: false }, HIP_ROTATION_POSE]),
   },
 ];

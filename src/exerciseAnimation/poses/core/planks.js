@@ -1,6 +1,6 @@
 import { FOREARM_PLANK_POSE, HIGH_PLANK_POSE, QUADRUPED_POSE } from '../basePoses.js';
 
-export const PLANK_MOTIONS = [
+export const STATIC_PLANK_MOTIONS = [
   {
     id: 'plank',
     hasMat: true,

@@ -1,5 +1,5 @@
 import { alternateSides } from '../alternateSides.js';
-import { ARM_SWING_BACK, ARM_SWING_FORWARD, SEATED_POSE, SUPINE_POSE } from '../basePoses.js';
+import { ARM_SWING_BACK, ARM_SWING_FORWARD, FIST, SEATED_POSE, SUPINE_POSE } from '../basePoses.js';
 import { ARMS_BY_EARS, LEGS_ON_FLOOR } from './sharedPoses.js';
 
 const ARMS_CROSSED_ON_CHEST = {
@@ -10,14 +10,14 @@ const ARMS_CROSSED_ON_CHEST = {
   yaw: -13,
   roll: 141,
 };
-const UPRIGHT_POSE = {
+const SIT_UP_TOP_POSE = {
   pelvisPosition: [0, 11, 0],
   torsoRotation: [-22],
   spineRotation: [24],
   headRotation: [4],
 };
-const SPRINTER_POSE = {
-  ...UPRIGHT_POSE,
+const SPRINTER_TOP_POSE = {
+  ...SIT_UP_TOP_POSE,
   torsoRotation: [-42],
   spineRotation: [24, 0, 18],
   leftArm: ARM_SWING_FORWARD,
@@ -25,15 +25,15 @@ const SPRINTER_POSE = {
   leftLeg: { direction: [46], pitch: 30 },
   rightLeg: { direction: [71], flexion: 112, pitch: 20 },
 };
-const V_POSE = {
+const V_UP_TOP_POSE = {
   ...SEATED_POSE,
   torsoRotation: [-52],
   spineRotation: [24],
   arms: { direction: [92], flexion: 4 },
   legs: { direction: [88], pitch: 35 },
 };
-const SINGLE_LEG_V_POSE = {
-  ...V_POSE,
+const SINGLE_LEG_V_UP_TOP_POSE = {
+  ...V_UP_TOP_POSE,
   leftLeg: { direction: [36], pitch: 30 },
   rightLeg: { direction: [100], pitch: 35 },
 };
@@ -57,7 +57,7 @@ export const SIT_UP_MOTIONS = [
       legs: { target: [68, 0, 11] },
       durationSec: 1.2,
     },
-    keyframes: [{}, UPRIGHT_POSE],
+    keyframes: [{}, SIT_UP_TOP_POSE],
   },
   {
     id: 'butterfly-sit-up',
@@ -86,21 +86,21 @@ export const SIT_UP_MOTIONS = [
     hasMat: true,
     basePose: {
       ...SUPINE_POSE,
-      arms: { direction: [38, 10], flexion: 75, roll: 90, fingerFlexionRatio: 1 },
+      arms: { ...FIST, direction: [38, 10], flexion: 75 },
       legs: LEGS_ON_FLOOR,
     },
-    keyframes: alternateSides([{}, SPRINTER_POSE]),
+    keyframes: alternateSides([{}, SPRINTER_TOP_POSE]),
   },
   {
     id: 'v-up',
     hasMat: true,
     basePose: { ...SUPINE_POSE, durationSec: 0.9 },
-    keyframes: [{ arms: ARMS_BY_EARS, legs: { direction: [2], pitch: 35 } }, V_POSE],
+    keyframes: [{ arms: ARMS_BY_EARS, legs: { direction: [2], pitch: 35 } }, V_UP_TOP_POSE],
   },
   {
     id: 'single-leg-v-up',
     hasMat: true,
     basePose: { ...SUPINE_POSE, arms: ARMS_BY_EARS, legs: LEGS_ON_FLOOR, durationSec: 0.9 },
-    keyframes: alternateSides([{}, SINGLE_LEG_V_POSE]),
+    keyframes: alternateSides([{}, SINGLE_LEG_V_UP_TOP_POSE]),
   },
 ];

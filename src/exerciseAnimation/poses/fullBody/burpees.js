@@ -14,7 +14,7 @@ const CROUCH_POSE = {
   headRotation: [-25],
   legs: { target: [6, 0, 14], pitch: 30, swivel: 12 },
 };
-const KICK_BACK_POSE = {
+const THRUST_FLIGHT_POSE = {
   pelvisPosition: [-2, 67, 0],
   torsoRotation: [102],
   spineRotation: [8],
@@ -23,7 +23,7 @@ const KICK_BACK_POSE = {
   durationSec: 0.25,
   isEased: false,
 };
-const PLANK_POSE = { ...HIGH_PLANK_POSE, holdSec: 0.2, durationSec: 0.25 };
+const PLANK_HOLD_POSE = { ...HIGH_PLANK_POSE, holdSec: 0.2, durationSec: 0.25 };
 const HALF_SQUAT_POSE = {
   pelvisPosition: [-18, 70, 0],
   torsoRotation: [28],
@@ -33,7 +33,7 @@ const HALF_SQUAT_POSE = {
   durationSec: 0.35,
   isEased: false,
 };
-const JUMP_POSE = {
+const JUMP_FLIGHT_POSE = {
   pelvisPosition: [0, 116, 0],
   torsoRotation: [0],
   headRotation: [-8],
@@ -43,12 +43,12 @@ const JUMP_POSE = {
 };
 const SQUAT_THRUST_KEYFRAMES = [
   { ...CROUCH_POSE, durationSec: 0.25 },
-  KICK_BACK_POSE,
-  PLANK_POSE,
-  KICK_BACK_POSE,
+  THRUST_FLIGHT_POSE,
+  PLANK_HOLD_POSE,
+  THRUST_FLIGHT_POSE,
   CROUCH_POSE,
 ];
-const TAKE_OFF_POSE = {
+const BURPEE_TAKE_OFF_POSE = {
   pelvisPosition: [-2, 95, 0],
   torsoRotation: [4],
   arms: { direction: [60, 10], flexion: 60 },
@@ -59,9 +59,9 @@ const TAKE_OFF_POSE = {
 function buildJumpKeyframes(flightPose) {
   return [
     { ...HALF_SQUAT_POSE, durationSec: 0.16 },
-    { ...TAKE_OFF_POSE, durationSec: 0.27 },
+    { ...BURPEE_TAKE_OFF_POSE, durationSec: 0.27 },
     { ...flightPose, durationSec: 0.27 },
-    { ...TAKE_OFF_POSE, durationSec: 0.18 },
+    { ...BURPEE_TAKE_OFF_POSE, durationSec: 0.18 },
     HALF_SQUAT_POSE,
   ];
 }
@@ -94,8 +94,8 @@ const SINGLE_LEG_CROUCH_POSE = {
   spineRotation: [14],
   rightLeg: { direction: [4], flexion: 50, pitch: 25 },
 };
-const SINGLE_LEG_KICK_BACK_POSE = {
-  ...KICK_BACK_POSE,
+const SINGLE_LEG_THRUST_FLIGHT_POSE = {
+  ...THRUST_FLIGHT_POSE,
   rightLeg: { direction: [4], flexion: 25, pitch: 25 },
 };
 const SINGLE_LEG_SQUAT_POSE = {
@@ -104,10 +104,10 @@ const SINGLE_LEG_SQUAT_POSE = {
   rightLeg: LIFTED_LEG,
 };
 
-const FROG_LEGS = { target: [26, 0, 36], yaw: 28, swivel: 30 };
-const FROG_CROUCH_POSE = { ...CROUCH_POSE, pelvisPosition: [-6, 43, 0], legs: FROG_LEGS };
-const FROG_FLIGHT_POSE = {
-  ...KICK_BACK_POSE,
+const FROGGER_LEGS = { target: [26, 0, 36], yaw: 28, swivel: 30 };
+const FROGGER_CROUCH_POSE = { ...CROUCH_POSE, pelvisPosition: [-6, 43, 0], legs: FROGGER_LEGS };
+const FROGGER_FLIGHT_POSE = {
+  ...THRUST_FLIGHT_POSE,
   legs: { target: [-36, 10, 26], pitch: 60, swivel: 25 },
 };
 
@@ -117,7 +117,7 @@ export const BURPEE_MOTIONS = [
     camera: { yaw: 38 },
     thumbnailKeyframeIndex: 7,
     basePose: BURPEE_BASE_POSE,
-    keyframes: [...SQUAT_THRUST_KEYFRAMES, ...buildJumpKeyframes(JUMP_POSE)],
+    keyframes: [...SQUAT_THRUST_KEYFRAMES, ...buildJumpKeyframes(JUMP_FLIGHT_POSE)],
   },
   {
     id: 'half-burpee',
@@ -126,9 +126,9 @@ export const BURPEE_MOTIONS = [
     basePose: BURPEE_BASE_POSE,
     keyframes: [
       { ...CROUCH_POSE, holdSec: 0.25, durationSec: 0.25 },
-      KICK_BACK_POSE,
-      PLANK_POSE,
-      KICK_BACK_POSE,
+      THRUST_FLIGHT_POSE,
+      PLANK_HOLD_POSE,
+      THRUST_FLIGHT_POSE,
     ],
   },
   {
@@ -150,7 +150,7 @@ export const BURPEE_MOTIONS = [
       RIGHT_STEP_POSE,
       LOW_LUNGE_POSE,
       LEFT_STEP_POSE,
-      { ...PLANK_POSE, durationSec: 0.3 },
+      { ...PLANK_HOLD_POSE, durationSec: 0.3 },
       LEFT_STEP_POSE,
       LOW_LUNGE_POSE,
       RIGHT_STEP_POSE,
@@ -165,13 +165,13 @@ export const BURPEE_MOTIONS = [
     basePose: BURPEE_BASE_POSE,
     keyframes: [
       { ...CROUCH_POSE, durationSec: 0.25 },
-      KICK_BACK_POSE,
-      { ...PLANK_POSE, holdSec: 0.05, durationSec: 0.55 },
+      THRUST_FLIGHT_POSE,
+      { ...PLANK_HOLD_POSE, holdSec: 0.05, durationSec: 0.55 },
       { ...PUSH_UP_BOTTOM_POSE, durationSec: 0.55 },
-      { ...PLANK_POSE, holdSec: 0.05 },
-      KICK_BACK_POSE,
+      { ...PLANK_HOLD_POSE, holdSec: 0.05 },
+      THRUST_FLIGHT_POSE,
       CROUCH_POSE,
-      ...buildJumpKeyframes(JUMP_POSE),
+      ...buildJumpKeyframes(JUMP_FLIGHT_POSE),
     ],
   },
   {
@@ -188,13 +188,13 @@ export const BURPEE_MOTIONS = [
     basePose: BURPEE_BASE_POSE,
     keyframes: [
       { ...SINGLE_LEG_CROUCH_POSE, durationSec: 0.28 },
-      SINGLE_LEG_KICK_BACK_POSE,
-      { ...PLANK_POSE, rightLeg: { direction: [-20], flexion: 6, pitch: 25 } },
-      SINGLE_LEG_KICK_BACK_POSE,
+      SINGLE_LEG_THRUST_FLIGHT_POSE,
+      { ...PLANK_HOLD_POSE, rightLeg: { direction: [-20], flexion: 6, pitch: 25 } },
+      SINGLE_LEG_THRUST_FLIGHT_POSE,
       { ...SINGLE_LEG_CROUCH_POSE, durationSec: 0.6 },
       SINGLE_LEG_SQUAT_POSE,
       {
-        ...JUMP_POSE,
+        ...JUMP_FLIGHT_POSE,
         pelvisPosition: [-2, 110, -7],
         leftLeg: { direction: [0], flexion: 12, pitch: 36 },
         rightLeg: { ...LIFTED_LEG, direction: [-36] },
@@ -208,19 +208,19 @@ export const BURPEE_MOTIONS = [
     thumbnailKeyframeIndex: 2,
     basePose: { ...BURPEE_BASE_POSE, arms: { target: [44, 0, 16], swivel: 25 } },
     keyframes: [
-      PLANK_POSE,
-      FROG_FLIGHT_POSE,
-      FROG_CROUCH_POSE,
+      PLANK_HOLD_POSE,
+      FROGGER_FLIGHT_POSE,
+      FROGGER_CROUCH_POSE,
       {
         pelvisPosition: [-5, 41, 0],
         torsoRotation: [30],
         headRotation: [-18],
         arms: HANDS_CLASPED,
-        legs: FROG_LEGS,
+        legs: FROGGER_LEGS,
         holdSec: 0.2,
       },
-      { ...FROG_CROUCH_POSE, durationSec: 0.25 },
-      FROG_FLIGHT_POSE,
+      { ...FROGGER_CROUCH_POSE, durationSec: 0.25 },
+      FROGGER_FLIGHT_POSE,
     ],
   },
 ];

@@ -1,19 +1,19 @@
 import { addScaledVector } from '../../math/vector.js';
 import { alternateSides } from '../alternateSides.js';
 
-const BEAR_POSE = {
+const BEAR_CRAWL_POSE = {
   pelvisPosition: [0, 58, 0],
   torsoRotation: [96],
   headRotation: [-28],
   arms: { target: [46, 0, 17] },
   legs: { target: [-38, 0, 12], pitch: 68 },
 };
-const WIDE_BEAR_POSE = {
-  ...BEAR_POSE,
+const LATERAL_BEAR_CRAWL_POSE = {
+  ...BEAR_CRAWL_POSE,
   arms: { target: [46, 0, 12] },
-  legs: { ...BEAR_POSE.legs, target: [-38, 0, 20] },
+  legs: { ...BEAR_CRAWL_POSE.legs, target: [-38, 0, 20] },
 };
-const CRAB_POSE = {
+const CRAB_WALK_POSE = {
   pelvisPosition: [3, 31, 0],
   torsoRotation: [-63],
   spineRotation: [6],
@@ -21,7 +21,7 @@ const CRAB_POSE = {
   arms: { target: [-38, 0, 20], yaw: 70 },
   legs: { target: [56, 0, 12] },
 };
-const CRAB_LIFT_POSE = {
+const CRAB_REACH_MID_POSE = {
   pelvisPosition: [4, 39, 0],
   torsoRotation: [-64],
   spineRotation: [0, 0, 22],
@@ -34,19 +34,19 @@ const KICK_THROUGH_TURN_POSE = {
   torsoRotation: [77, 0, 45],
   rightArm: { direction: [70, 20], flexion: 100, swivel: 40 },
   leftLeg: { direction: [46], flexion: 130, pitch: 25 },
-  rightLeg: { ...BEAR_POSE.legs, yaw: 40, pitch: 40, swivel: 15 },
+  rightLeg: { ...BEAR_CRAWL_POSE.legs, yaw: 40, pitch: 40, swivel: 15 },
   isEased: false,
 };
-const KICK_THROUGH_POSE = {
+const KICK_THROUGH_EXTENDED_POSE = {
   pelvisPosition: [2, 28, 2],
   torsoRotation: [40, -12, 90],
   headRotation: [8, 20],
   rightArm: { direction: [70, -10], flexion: 130, swivel: 75, fingerFlexionRatio: 1 },
   leftLeg: { direction: [82], flexion: 4, pitch: 35 },
-  rightLeg: { ...BEAR_POSE.legs, yaw: 95, pitch: 0, swivel: 50 },
+  rightLeg: { ...BEAR_CRAWL_POSE.legs, yaw: 95, pitch: 0, swivel: 50 },
 };
-const KICK_THROUGH_CHAMBER_POSE = {
-  ...KICK_THROUGH_POSE,
+const KICK_THROUGH_FLEXED_POSE = {
+  ...KICK_THROUGH_EXTENDED_POSE,
   pelvisPosition: [2, 41, -2],
   torsoRotation: [56, -6, 78],
   leftLeg: { direction: [66], flexion: 112, pitch: 25 },
@@ -55,7 +55,7 @@ const KICK_THROUGH_CHAMBER_POSE = {
 
 // Each entry is the position, in multiples of `stepVector`, of the two diagonal limb pairs:
 // [right arm and left leg, left arm and right leg].
-const FORWARD_GAIT = [
+const FORWARD_STEP_COUNT_PAIRS = [
   [0, 0],
   [1, 0],
   [1, 2],
@@ -65,7 +65,7 @@ const FORWARD_GAIT = [
   [1, 2],
   [1, 0],
 ];
-const LATERAL_GAIT = [
+const LATERAL_STEP_COUNT_PAIRS = [
   [0, 0],
   [1, 0],
   [1, 1],
@@ -80,11 +80,11 @@ function translateLimb(limbPose, stepVector, stepCount) {
   return { ...limbPose, target: addScaledVector(limbPose.target, stepVector, stepCount) };
 }
 
-function buildCrawlKeyframes({ pelvisPosition, arms, legs }, gait, stepVector) {
+function buildCrawlKeyframes({ pelvisPosition, arms, legs }, stepCountPairs, stepVector) {
   // The z of a limb target is positive outward, so it is negated for the left limbs.
   const [stepX, stepY, stepZ] = stepVector;
   const leftStepVector = [stepX, stepY, -stepZ];
-  return gait.map(([firstStepCount, secondStepCount]) => ({
+  return stepCountPairs.map(([firstStepCount, secondStepCount]) => ({
     pelvisPosition: addScaledVector(
       pelvisPosition,
       stepVector,
@@ -101,24 +101,24 @@ export const CRAWL_MOTIONS = [
   {
     id: 'bear-crawl',
     camera: { yaw: 8, pitch: 4 },
-    basePose: { ...BEAR_POSE, durationSec: 0.55 },
-    keyframes: buildCrawlKeyframes(BEAR_POSE, FORWARD_GAIT, [21, 0, 0]),
+    basePose: { ...BEAR_CRAWL_POSE, durationSec: 0.55 },
+    keyframes: buildCrawlKeyframes(BEAR_CRAWL_POSE, FORWARD_STEP_COUNT_PAIRS, [21, 0, 0]),
   },
   {
     id: 'lateral-bear-crawl',
     camera: { yaw: 52, pitch: 6 },
-    basePose: { ...WIDE_BEAR_POSE, durationSec: 0.45 },
-    keyframes: buildCrawlKeyframes(WIDE_BEAR_POSE, LATERAL_GAIT, [0, 0, 26]),
+    basePose: { ...LATERAL_BEAR_CRAWL_POSE, durationSec: 0.45 },
+    keyframes: buildCrawlKeyframes(LATERAL_BEAR_CRAWL_POSE, LATERAL_STEP_COUNT_PAIRS, [0, 0, 26]),
   },
   {
     id: 'crab-walk',
-    basePose: { ...CRAB_POSE, durationSec: 0.55 },
-    keyframes: buildCrawlKeyframes(CRAB_POSE, FORWARD_GAIT, [16, 0, 0]),
+    basePose: { ...CRAB_WALK_POSE, durationSec: 0.55 },
+    keyframes: buildCrawlKeyframes(CRAB_WALK_POSE, FORWARD_STEP_COUNT_PAIRS, [16, 0, 0]),
   },
   {
     id: 'crab-toe-touch',
     hasMat: true,
-    basePose: { ...CRAB_POSE, durationSec: 0.65 },
+    basePose: { ...CRAB_WALK_POSE, durationSec: 0.65 },
     keyframes: alternateSides([
       {},
       {
@@ -136,10 +136,10 @@ export const CRAWL_MOTIONS = [
     id: 'crab-reach',
     hasMat: true,
     thumbnailKeyframeIndex: 2,
-    basePose: { ...CRAB_POSE, durationSec: 0.6 },
+    basePose: { ...CRAB_WALK_POSE, durationSec: 0.6 },
     keyframes: alternateSides([
       { pelvisPosition: [0, 21, 0], torsoRotation: [-44], headRotation: [26], holdSec: 0.2 },
-      CRAB_LIFT_POSE,
+      CRAB_REACH_MID_POSE,
       {
         pelvisPosition: [6, 57, 2],
         torsoRotation: [-72, 0, 14],
@@ -148,20 +148,20 @@ export const CRAWL_MOTIONS = [
         leftArm: { direction: [196, 90], flexion: 36, swivel: 70, roll: 70 },
         holdSec: 0.5,
       },
-      CRAB_LIFT_POSE,
+      CRAB_REACH_MID_POSE,
     ]),
   },
   {
     id: 'kick-through',
     camera: { yaw: -32, pitch: 10 },
     thumbnailKeyframeIndex: 3,
-    basePose: { ...BEAR_POSE, durationSec: 0.28 },
+    basePose: { ...BEAR_CRAWL_POSE, durationSec: 0.28 },
     keyframes: [
       { holdSec: 0.2 },
       KICK_THROUGH_TURN_POSE,
-      KICK_THROUGH_CHAMBER_POSE,
-      { ...KICK_THROUGH_POSE, holdSec: 0.3 },
-      KICK_THROUGH_CHAMBER_POSE,
+      KICK_THROUGH_FLEXED_POSE,
+      { ...KICK_THROUGH_EXTENDED_POSE, holdSec: 0.3 },
+      KICK_THROUGH_FLEXED_POSE,
       KICK_THROUGH_TURN_POSE,
     ],
   },

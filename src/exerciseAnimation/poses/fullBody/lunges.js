@@ -1,25 +1,16 @@
 import { alternateSides } from '../alternateSides.js';
-import { ARMS_BENT, FIST } from '../athleticPoses.js';
+import { ARMS_BENT } from '../athleticPoses.js';
 import {
   ARM_SWING_BACK,
   ARM_SWING_FORWARD,
   ELBOWS_WIDE,
+  FIST,
+  FORWARD_LUNGE_POSE,
+  REVERSE_LUNGE_POSE,
   STANDING_POSE,
   WIDE_STANCE_POSE,
 } from '../basePoses.js';
 
-const REVERSE_LUNGE_POSE = {
-  pelvisPosition: [-38, 51, 0],
-  torsoRotation: [12],
-  headRotation: [-8],
-  rightLeg: { target: [-92, 0, 10], pitch: 72 },
-};
-const FORWARD_LUNGE_POSE = {
-  pelvisPosition: [62, 51, 0],
-  torsoRotation: [2],
-  leftLeg: { ...STANDING_POSE.legs, yaw: 0, pitch: 70 },
-  rightLeg: { target: [112, 0, 12] },
-};
 const KNEELING_LEG = { target: [-89, 0, 11], pitch: 78 };
 const HALF_KNEELING_POSE = {
   pelvisPosition: [-44, 47.5, 0],
@@ -27,14 +18,20 @@ const HALF_KNEELING_POSE = {
   rightLeg: KNEELING_LEG,
 };
 
-export const LUNGE_MOTIONS = [
+export const FULL_BODY_LUNGE_MOTIONS = [
   {
     id: 'reverse-lunge-knee-drive',
     thumbnailKeyframeIndex: 3,
     basePose: { ...STANDING_POSE, durationSec: 0.45 },
     keyframes: alternateSides([
       { arcHeight: 11, durationSec: 0.9 },
-      { ...REVERSE_LUNGE_POSE, leftArm: ARM_SWING_BACK, rightArm: ARM_SWING_FORWARD },
+      {
+        ...REVERSE_LUNGE_POSE,
+        torsoRotation: [12],
+        headRotation: [-8],
+        leftArm: ARM_SWING_BACK,
+        rightArm: ARM_SWING_FORWARD,
+      },
       {
         pelvisPosition: [-17, 80, 0],
         torsoRotation: [14],
@@ -84,8 +81,8 @@ export const LUNGE_MOTIONS = [
       { arms: { direction: [18, 15], flexion: 12, roll: 80 } },
       {
         ...REVERSE_LUNGE_POSE,
-        torsoRotation: [3],
         spineRotation: [-4],
+        headRotation: [-8],
         arms: { direction: [168, 70], flexion: 5, roll: 80 },
         holdSec: 0.3,
       },

@@ -68,7 +68,7 @@ const LOW_PIKE_POSE = {
 };
 const LEG_SWING_POSE = { ...LOW_PIKE_POSE, rightLeg: { direction: [24], flexion: 92, pitch: 35 } };
 
-export const PLANK_FLOW_MOTIONS = [
+export const FULL_BODY_PLANK_MOTIONS = [
   {
     id: 'inchworm',
     hasMat: true,

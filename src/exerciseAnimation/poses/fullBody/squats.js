@@ -1,24 +1,8 @@
 import { alternateSides } from '../alternateSides.js';
-import {
-  ARMS_IN_GUARD,
-  CROSS_CRUNCH_POSE,
-  FRONT_KICK_CHAMBER_POSE,
-  FRONT_KICK_POSE,
-} from '../athleticPoses.js';
-import { ELBOWS_WIDE, SQUAT_LEGS, STANDING_POSE } from '../basePoses.js';
+import { ARMS_IN_GUARD, CROSS_CRUNCH_POSE, FRONT_KICK_KEYFRAMES } from '../athleticPoses.js';
+import { ELBOWS_WIDE, SQUAT_BOTTOM_POSE, SQUAT_LEGS, SQUAT_STANCE_POSE } from '../basePoses.js';
 
-const SQUAT_STANCE_POSE = {
-  ...STANDING_POSE,
-  pelvisPosition: [0, 90.4, 0],
-  legs: SQUAT_LEGS,
-};
-const SQUAT_POSE = {
-  pelvisPosition: [-23, 52, 0],
-  torsoRotation: [40],
-  spineRotation: [-10],
-  headRotation: [-20],
-};
-const UPRIGHT_POSE = { pelvisPosition: [-2, 88, 0], torsoRotation: [4], isEased: false };
+const SQUAT_TOP_POSE = { pelvisPosition: [-2, 88, 0], torsoRotation: [4], isEased: false };
 const HELD_SQUAT_POSE = {
   pelvisPosition: [-21, 57, 0],
   torsoRotation: [30],
@@ -41,13 +25,13 @@ const MID_REACH_POSE = {
   isEased: false,
 };
 
-export const SQUAT_MOTIONS = [
+export const FULL_BODY_SQUAT_MOTIONS = [
   {
     id: 'squat-reach',
     camera: { yaw: 34 },
     basePose: { ...SQUAT_STANCE_POSE, durationSec: 0.55 },
     keyframes: [
-      { ...SQUAT_POSE, arms: { direction: [52, -8], flexion: 10, roll: 80 }, holdSec: 0.15 },
+      { ...SQUAT_BOTTOM_POSE, arms: { direction: [52, -8], flexion: 10, roll: 80 }, holdSec: 0.15 },
       MID_REACH_POSE,
       {
         pelvisPosition: [4, 94.5, 0],
@@ -66,12 +50,10 @@ export const SQUAT_MOTIONS = [
     thumbnailKeyframeIndex: 9,
     basePose: { ...SQUAT_STANCE_POSE, arms: ARMS_IN_GUARD, durationSec: 0.6 },
     keyframes: alternateSides([
-      SQUAT_POSE,
-      { ...UPRIGHT_POSE, durationSec: 0.25 },
-      { ...FRONT_KICK_CHAMBER_POSE, durationSec: 0.2 },
-      FRONT_KICK_POSE,
-      FRONT_KICK_CHAMBER_POSE,
-      UPRIGHT_POSE,
+      SQUAT_BOTTOM_POSE,
+      { ...SQUAT_TOP_POSE, durationSec: 0.25 },
+      ...FRONT_KICK_KEYFRAMES,
+      SQUAT_TOP_POSE,
     ]),
   },
   {
@@ -94,10 +76,10 @@ export const SQUAT_MOTIONS = [
     thumbnailKeyframeIndex: 2,
     basePose: { ...SQUAT_STANCE_POSE, arms: ELBOWS_WIDE, durationSec: 0.65 },
     keyframes: alternateSides([
-      SQUAT_POSE,
-      { ...UPRIGHT_POSE, durationSec: 0.45 },
+      SQUAT_BOTTOM_POSE,
+      { ...SQUAT_TOP_POSE, durationSec: 0.45 },
       { ...CROSS_CRUNCH_POSE, holdSec: 0.1, durationSec: 0.45 },
-      UPRIGHT_POSE,
+      SQUAT_TOP_POSE,
     ]),
   },
 ];

@@ -1,8 +1,8 @@
 import { alternateSides } from '../alternateSides.js';
-import { ARMS_BENT, FIST, JUMP_LOAD_POSE } from '../athleticPoses.js';
-import { STANDING_POSE } from '../basePoses.js';
+import { ARMS_BENT, JUMP_CROUCH_POSE } from '../athleticPoses.js';
+import { ARMS_OUTSTRETCHED, FIST, STANDING_POSE } from '../basePoses.js';
 
-const CHOP_LEGS = { target: [12, 0, 30], yaw: 16, swivel: 10 };
+const WOOD_CHOP_LEGS = { target: [12, 0, 30], yaw: 16, swivel: 10 };
 const LANDING_LEGS = { ...STANDING_POSE.legs, target: [108, 0, 12] };
 const FIRST_BACK_STEP_LEG = { ...STANDING_POSE.legs, target: [76, 0, 12] };
 const SECOND_BACK_STEP_LEG = { ...STANDING_POSE.legs, target: [44, 0, 12] };
@@ -12,7 +12,7 @@ export const SWING_MOTIONS = [
     id: 'wood-chop',
     camera: { yaw: 84 },
     thumbnailKeyframeIndex: 0,
-    basePose: { legs: CHOP_LEGS, holdSec: 0.1 },
+    basePose: { legs: WOOD_CHOP_LEGS, holdSec: 0.1 },
     keyframes: [
       {
         pelvisPosition: [2, 88, -6],
@@ -20,7 +20,7 @@ export const SWING_MOTIONS = [
         spineRotation: [-2, 0, -34],
         headRotation: [-12, 0, 10],
         arms: { ...FIST, direction: [134, -20], flexion: 14 },
-        rightLeg: { ...CHOP_LEGS, yaw: -28, pitch: 38, swivel: 0 },
+        rightLeg: { ...WOOD_CHOP_LEGS, yaw: -28, pitch: 38, swivel: 0 },
         durationSec: 0.7,
       },
       {
@@ -38,7 +38,7 @@ export const SWING_MOTIONS = [
     camera: { yaw: 88, pitch: 14 },
     basePose: {
       pelvisPosition: [0, 86.5, 0],
-      arms: { direction: [90, 88], flexion: 4 },
+      arms: ARMS_OUTSTRETCHED,
       legs: { target: [12, 0, 37], yaw: 14 },
       durationSec: 0.95,
     },
@@ -76,7 +76,7 @@ export const SWING_MOTIONS = [
     basePose: { ...STANDING_POSE, durationSec: 0.35 },
     keyframes: [
       { holdSec: 0.15, durationSec: 0.55 },
-      { ...JUMP_LOAD_POSE, durationSec: 0.26 },
+      { ...JUMP_CROUCH_POSE, durationSec: 0.26 },
       {
         pelvisPosition: [37, 91, 0],
         torsoRotation: [24],

@@ -1,13 +1,13 @@
-import { HANDS_CLASPED, HANDS_ON_HIPS, STANDING_POSE } from '../basePoses.js';
+import { HANDS_CLASPED, HANDS_ON_HIPS, HANDS_ON_HIPS_POSE, STANDING_POSE } from '../basePoses.js';
 import { SUMO_LEGS } from './sharedPoses.js';
 
-const HEELS_DOWN_POSE = { ...STANDING_POSE, arms: HANDS_ON_HIPS, arcHeight: 0.8 };
+const HEELS_DOWN_POSE = { ...HANDS_ON_HIPS_POSE, arcHeight: 0.8 };
 const HEELS_RAISED_POSE = {
   pelvisPosition: [8, 97, 0],
   legs: { ...STANDING_POSE.legs, pitch: 44 },
   holdSec: 0.3,
 };
-// A free limb, because a `target` pivots the foot on its ball instead of its heel.
+// Uses `direction`, because a `target` pivots the foot on its ball instead of its heel.
 const WALL_LEAN_LEGS = { direction: [17, 8], flexion: 2 };
 
 export const CALF_RAISE_MOTIONS = [

@@ -1,6 +1,11 @@
 import { alternateSides } from '../alternateSides.js';
-import { ARMS_FORWARD, HANDS_CLASPED, SQUAT_LEGS } from '../basePoses.js';
-import { SQUAT_BOTTOM_POSE } from './sharedPoses.js';
+import {
+  ARMS_FORWARD,
+  ARMS_OUTSTRETCHED,
+  HANDS_CLASPED,
+  SQUAT_BOTTOM_POSE,
+  SQUAT_LEGS,
+} from '../basePoses.js';
 
 const WALL_SIT_POSE = {
   pelvisPosition: [0, 50, 0],
@@ -56,7 +61,7 @@ export const HOLD_MOTIONS = [
       torsoRotation: [0, 0, 55],
       spineRotation: [0, 0, 32],
       headRotation: [0, 0, -75],
-      arms: { direction: [90, 90], flexion: 2 },
+      arms: ARMS_OUTSTRETCHED,
       leftLeg: { target: [58, 0, 2], swivel: 42 },
       rightLeg: { target: [-65, 0, 14], yaw: 80 },
       durationSec: 1.8,

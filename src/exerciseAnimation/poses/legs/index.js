@@ -2,7 +2,7 @@ import { BRIDGE_MOTIONS } from './bridges.js';
 import { CALF_RAISE_MOTIONS } from './calfRaises.js';
 import { HIP_HINGE_MOTIONS } from './hipHinges.js';
 import { HOLD_MOTIONS } from './holds.js';
-import { JUMP_MOTIONS } from './jumps.js';
+import { LEG_JUMP_MOTIONS } from './jumps.js';
 import { KNEELING_MOTIONS } from './kneeling.js';
 import { LUNGE_MOTIONS } from './lunges.js';
 import { PRONE_LEG_MOTIONS } from './prone.js';
@@ -17,7 +17,7 @@ export const LEG_MOTIONS = [
   ...CALF_RAISE_MOTIONS,
   ...HIP_HINGE_MOTIONS,
   ...HOLD_MOTIONS,
-  ...JUMP_MOTIONS,
+  ...LEG_JUMP_MOTIONS,
   ...KNEELING_MOTIONS,
   ...LUNGE_MOTIONS,
   ...PRONE_LEG_MOTIONS,

@@ -4,11 +4,12 @@ import {
   ARM_SWING_BACK,
   ARM_SWING_FORWARD,
   HANDS_CLASPED,
+  SQUAT_BOTTOM_POSE,
   SQUAT_LEGS,
 } from '../basePoses.js';
-import { SQUAT_BOTTOM_POSE, SUMO_BOTTOM_POSE, SUMO_LEGS } from './sharedPoses.js';
+import { SUMO_BOTTOM_POSE, SUMO_LEGS } from './sharedPoses.js';
 
-// A contact pose is the instant at which the toes leave or meet the floor.
+// A `*_CONTACT_POSE` is the keyframe at take-off and at landing.
 const SQUAT_CONTACT_POSE = {
   pelvisPosition: [2, 93, 0],
   torsoRotation: [6],
@@ -59,7 +60,7 @@ const JUMP_LUNGE_KEYFRAMES = [
   { ...JUMP_LUNGE_FLIGHT_POSE, arcHeight: 10, durationSec: 0.24 },
 ];
 
-export const JUMP_MOTIONS = [
+export const LEG_JUMP_MOTIONS = [
   {
     id: 'jump-squat',
     camera: { yaw: 28 },

@@ -2,24 +2,15 @@ import { alternateSides } from '../alternateSides.js';
 import {
   ARM_SWING_BACK,
   ARM_SWING_FORWARD,
+  FORWARD_LUNGE_POSE,
   HANDS_CLASPED,
   HANDS_ON_HIPS,
+  HANDS_ON_HIPS_POSE,
+  REVERSE_LUNGE_POSE,
   STANDING_POSE,
   WIDE_STANCE_POSE,
 } from '../basePoses.js';
 
-const REVERSE_LUNGE_POSE = {
-  pelvisPosition: [-40, 50, 0],
-  torsoRotation: [3],
-  leftLeg: { target: [-92, 0, 10], pitch: 72 },
-};
-const RIGHT_REVERSE_LUNGE_POSE = { ...REVERSE_LUNGE_POSE, isMirrored: true };
-const FORWARD_LUNGE_POSE = {
-  pelvisPosition: [58, 50, 0],
-  torsoRotation: [3],
-  leftLeg: { target: [12, 0, 12], pitch: 72 },
-  rightLeg: { target: [108, 0, 12] },
-};
 const FORWARD_CONTACT_POSE = {
   ...FORWARD_LUNGE_POSE,
   pelvisPosition: [49, 72, 0],
@@ -64,7 +55,8 @@ const LATERAL_LUNGE_POSE = {
 export const LUNGE_MOTIONS = [
   {
     id: 'lunge',
-    basePose: { ...STANDING_POSE, arms: HANDS_ON_HIPS, arcHeight: 11, durationSec: 1 },
+    thumbnailKeyframeIndex: 3,
+    basePose: { ...HANDS_ON_HIPS_POSE, arcHeight: 11, durationSec: 1 },
     keyframes: alternateSides([{}, REVERSE_LUNGE_POSE]),
   },
   {
@@ -111,8 +103,8 @@ export const LUNGE_MOTIONS = [
     keyframes: [
       {
         ...REVERSE_LUNGE_POSE,
-        ...ARM_SWING_POSE,
-        isMirrored: true,
+        leftArm: ARM_SWING_BACK,
+        rightArm: ARM_SWING_FORWARD,
         arcHeight: 10,
         durationSec: 0.85,
       },
@@ -128,7 +120,7 @@ export const LUNGE_MOTIONS = [
     thumbnailKeyframeIndex: 2,
     basePose: { ...STANDING_POSE, arms: HANDS_CLASPED },
     keyframes: [
-      { ...RIGHT_REVERSE_LUNGE_POSE, arcHeight: 11 },
+      { ...REVERSE_LUNGE_POSE, arcHeight: 11 },
       { ...KNEE_RAISED_POSE, durationSec: 0.25 },
       {
         torsoRotation: [-12],

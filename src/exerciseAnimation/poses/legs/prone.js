@@ -1,5 +1,7 @@
 import { PRONE_POSE } from '../basePoses.js';
 
+const MID_CURL_POSE = { legs: { direction: [-32], flexion: 56, pitch: 35 }, isEased: false };
+
 export const PRONE_LEG_MOTIONS = [
   {
     id: 'prone-hamstring-curl',
@@ -14,9 +16,9 @@ export const PRONE_LEG_MOTIONS = [
     },
     keyframes: [
       { legs: { direction: [-12], flexion: 14, pitch: 45 } },
-      { legs: { direction: [-32], flexion: 56, pitch: 35 }, isEased: false },
+      MID_CURL_POSE,
       { legs: { direction: [-60], flexion: 112, pitch: 25 }, holdSec: 0.2 },
-      { legs: { direction: [-32], flexion: 56, pitch: 35 }, isEased: false },
+      MID_CURL_POSE,
     ],
   },
 ];

@@ -1,15 +1,5 @@
-import { SQUAT_LEGS, STANDING_POSE } from '../basePoses.js';
-
-// Poses that more than one family of leg motions uses.
 export const SUMO_LEGS = { target: [9, 0, 48], yaw: 45, swivel: 35 };
 
-export const SQUAT_STANCE_POSE = { ...STANDING_POSE, legs: SQUAT_LEGS, durationSec: 1 };
-export const SQUAT_BOTTOM_POSE = {
-  pelvisPosition: [-23, 48, 0],
-  torsoRotation: [42],
-  spineRotation: [-12],
-  headRotation: [-20],
-};
 export const SUMO_BOTTOM_POSE = {
   pelvisPosition: [-10, 54, 0],
   torsoRotation: [14],

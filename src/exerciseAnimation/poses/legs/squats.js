@@ -1,17 +1,22 @@
 import { alternateSides } from '../alternateSides.js';
-import { ELBOWS_WIDE, HANDS_CLASPED, HANDS_ON_HIPS, SQUAT_LEGS } from '../basePoses.js';
 import {
-  SIDE_LEG_RAISE_POSE,
+  ELBOWS_WIDE,
+  HANDS_CLASPED,
+  HANDS_ON_HIPS,
   SQUAT_BOTTOM_POSE,
+  SQUAT_LEGS,
   SQUAT_STANCE_POSE,
-  SUMO_BOTTOM_POSE,
-  SUMO_LEGS,
-} from './sharedPoses.js';
+} from '../basePoses.js';
+import { SIDE_LEG_RAISE_POSE, SUMO_BOTTOM_POSE, SUMO_LEGS } from './sharedPoses.js';
 
 const ARMS_COUNTERBALANCE = { direction: [120], flexion: 6 };
 const MID_ASCENT_POSE = { pelvisPosition: [-4, 86, 0], torsoRotation: [8], isEased: false };
-const LEG_LIFT_POSE = { ...SIDE_LEG_RAISE_POSE, pelvisPosition: [0, 91, -14], durationSec: 0.45 };
-const LEG_LIFT_KEYFRAMES = [SQUAT_BOTTOM_POSE, { durationSec: 0.45 }, LEG_LIFT_POSE, {}];
+const SIDE_LEG_LIFT_POSE = {
+  ...SIDE_LEG_RAISE_POSE,
+  pelvisPosition: [0, 91, -14],
+  durationSec: 0.45,
+};
+const SIDE_LEG_LIFT_KEYFRAMES = [SQUAT_BOTTOM_POSE, { durationSec: 0.45 }, SIDE_LEG_LIFT_POSE, {}];
 
 export const SQUAT_MOTIONS = [
   {
@@ -63,6 +68,6 @@ export const SQUAT_MOTIONS = [
     camera: { yaw: 74 },
     thumbnailKeyframeIndex: 2,
     basePose: { ...SQUAT_STANCE_POSE, arms: HANDS_CLASPED, durationSec: 0.8 },
-    keyframes: alternateSides(LEG_LIFT_KEYFRAMES),
+    keyframes: alternateSides(SIDE_LEG_LIFT_KEYFRAMES),
   },
 ];

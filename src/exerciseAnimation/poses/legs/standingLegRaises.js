@@ -1,18 +1,16 @@
-import { HANDS_ON_HIPS, STANDING_POSE } from '../basePoses.js';
+import { HANDS_ON_HIPS_POSE } from '../basePoses.js';
 import { SIDE_LEG_RAISE_POSE } from './sharedPoses.js';
-
-const BALANCE_POSE = { ...STANDING_POSE, arms: HANDS_ON_HIPS };
 
 export const STANDING_LEG_RAISE_MOTIONS = [
   {
     id: 'standing-side-leg-raise',
     camera: { yaw: 88 },
-    basePose: BALANCE_POSE,
+    basePose: HANDS_ON_HIPS_POSE,
     keyframes: [{ pelvisPosition: [0, 90.4, -5] }, { ...SIDE_LEG_RAISE_POSE, holdSec: 0.2 }],
   },
   {
     id: 'standing-glute-kickback',
-    basePose: BALANCE_POSE,
+    basePose: HANDS_ON_HIPS_POSE,
     keyframes: [
       { torsoRotation: [6], rightLeg: { direction: [-8], flexion: 34 } },
       {
@@ -26,7 +24,7 @@ export const STANDING_LEG_RAISE_MOTIONS = [
   },
   {
     id: 'standing-leg-extension',
-    basePose: BALANCE_POSE,
+    basePose: HANDS_ON_HIPS_POSE,
     keyframes: [
       { rightLeg: { direction: [32], flexion: 88, pitch: 10 } },
       {

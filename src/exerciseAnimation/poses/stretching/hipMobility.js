@@ -1,4 +1,4 @@
-import { HANDS_CLASPED, HANDS_ON_HIPS, STANDING_POSE } from '../basePoses.js';
+import { HANDS_CLASPED, HANDS_ON_HIPS, HANDS_ON_HIPS_POSE } from '../basePoses.js';
 import { buildStretchKeyframes } from './stretchKeyframes.js';
 
 const HIPS_FORWARD_POSE = {
@@ -53,9 +53,8 @@ export const HIP_MOBILITY_MOTIONS = [
     id: 'leg-swing',
     thumbnailKeyframeIndex: 2,
     basePose: {
-      ...STANDING_POSE,
+      ...HANDS_ON_HIPS_POSE,
       pelvisPosition: [0, 90.8, -4],
-      arms: HANDS_ON_HIPS,
       durationSec: 0.4,
     },
     keyframes: [

@@ -1,5 +1,5 @@
 import { alternateSides } from '../alternateSides.js';
-import { HANDS_ON_HIPS, STANDING_POSE } from '../basePoses.js';
+import { HANDS_ON_HIPS, QUAD_STRETCH_LEG, STANDING_POSE } from '../basePoses.js';
 import { buildStretchKeyframes } from './stretchKeyframes.js';
 
 const KNEE_HUG_POSE = {
@@ -51,7 +51,7 @@ export const STANDING_LEG_STRETCH_MOTIONS = [
         pelvisPosition: [0, 90.8, -4],
         torsoRotation: [4],
         leftArm: { direction: [88, 10], flexion: 6 },
-        rightLeg: { direction: [70, 172], flexion: 146, swivel: -14, pitch: 55 },
+        rightLeg: QUAD_STRETCH_LEG,
         rightArm: { direction: [-27], fingerFlexionRatio: 0.7 },
       },
     ),
@@ -74,7 +74,7 @@ export const STANDING_LEG_STRETCH_MOTIONS = [
   {
     id: 'wall-calf-stretch',
     wallX: -62,
-    // A wall faces positive x, so `torsoRotation` has a yaw of 180.
+    // A wall is always on the -x side, so `torsoRotation` has a yaw of 180.
     basePose: {
       arms: { target: [-62, 127, -18], swivel: 15, yaw: 180, pitch: -90 },
       rightLeg: { target: [-38, 0, -10], yaw: 180 },

@@ -1,7 +1,6 @@
-import { HANDS_CLASPED, STANDING_POSE } from '../basePoses.js';
+import { ARMS_OUTSTRETCHED, HANDS_CLASPED, QUAD_STRETCH_LEG, STANDING_POSE } from '../basePoses.js';
 import { buildStretchKeyframes } from './stretchKeyframes.js';
 
-const ARMS_OUTSTRETCHED = { direction: [90, 88], flexion: 3 };
 const WARRIOR_TWO_POSE = {
   pelvisPosition: [0, 62, 15.8],
   headRotation: [0, 0, 50],
@@ -84,7 +83,7 @@ export const STANDING_YOGA_MOTIONS = [
       {
         torsoRotation: [4],
         leftArm: { direction: [160], flexion: 4 },
-        rightLeg: { direction: [70, 172], flexion: 146, swivel: -14, pitch: 55 },
+        rightLeg: QUAD_STRETCH_LEG,
         rightArm: { direction: [-27], flexion: 35, fingerFlexionRatio: 0.7 },
       },
       {

@@ -1,11 +1,11 @@
-import { HANDS_ON_HIPS, STANDING_POSE } from '../basePoses.js';
+import { HANDS_ON_HIPS_POSE, STANDING_POSE } from '../basePoses.js';
 import { buildStretchKeyframes } from './stretchKeyframes.js';
 
 export const UPPER_BODY_STRETCH_MOTIONS = [
   {
     id: 'side-bend',
     camera: { yaw: 88 },
-    basePose: { ...STANDING_POSE, arms: HANDS_ON_HIPS },
+    basePose: HANDS_ON_HIPS_POSE,
     keyframes: buildStretchKeyframes(
       { leftArm: { direction: [90, 90], flexion: 10, swivel: 30 } },
       {

@@ -1,5 +1,4 @@
-import { FIST } from '../athleticPoses.js';
-import { STANDING_POSE } from '../basePoses.js';
+import { FIST, STANDING_POSE } from '../basePoses.js';
 
 const BENT_OVER_POSE = {
   ...STANDING_POSE,

@@ -1,6 +1,6 @@
 import { BENT_OVER_MOTIONS } from './bentOver.js';
 import { PIKE_PUSH_UP_MOTIONS } from './pikePushUps.js';
-import { PLANK_MOTIONS } from './planks.js';
+import { UPPER_BODY_PLANK_MOTIONS } from './planks.js';
 import { PRONE_RAISE_MOTIONS } from './proneRaises.js';
 import { PUSH_UP_MOTIONS } from './pushUps.js';
 import { STANDING_ARM_MOTIONS } from './standingArms.js';
@@ -10,7 +10,7 @@ import { WALL_MOTIONS } from './wall.js';
 export const UPPER_BODY_MOTIONS = [
   ...BENT_OVER_MOTIONS,
   ...PIKE_PUSH_UP_MOTIONS,
-  ...PLANK_MOTIONS,
+  ...UPPER_BODY_PLANK_MOTIONS,
   ...PRONE_RAISE_MOTIONS,
   ...PUSH_UP_MOTIONS,
   ...STANDING_ARM_MOTIONS,

@@ -1,7 +1,7 @@
 import { FOREARM_PLANK_POSE } from '../basePoses.js';
 
 const DIVE_BOMBER_LEGS = { target: [-70, 0, 14], pitch: 76 };
-const DIVE_POSE = {
+const MID_DESCENT_POSE = {
   pelvisPosition: [5, 54, 0],
   torsoRotation: [134],
   spineRotation: [-16],
@@ -54,7 +54,7 @@ export const PIKE_PUSH_UP_MOTIONS = [
         legs: { ...DIVE_BOMBER_LEGS, pitch: 40 },
         holdSec: 0.2,
       },
-      DIVE_POSE,
+      MID_DESCENT_POSE,
       CHEST_LOW_POSE,
       {
         pelvisPosition: [17, 22, 0],
@@ -64,7 +64,7 @@ export const PIKE_PUSH_UP_MOTIONS = [
         holdSec: 0.2,
       },
       CHEST_LOW_POSE,
-      DIVE_POSE,
+      MID_DESCENT_POSE,
     ],
   },
   {

@@ -1,6 +1,5 @@
 import { alternateSides } from '../alternateSides.js';
-import { FOREARM_PLANK_POSE, HIGH_PLANK_POSE } from '../basePoses.js';
-import { WIDE_PLANK_LEGS } from './sharedPoses.js';
+import { FIST, FOREARM_PLANK_POSE, HIGH_PLANK_POSE, WIDE_PLANK_LEGS } from '../basePoses.js';
 
 const SHOULDER_TAP_POSE = {
   rightArm: { direction: [84, -58], flexion: 122, swivel: 85, fingerFlexionRatio: 0.5 },
@@ -8,7 +7,7 @@ const SHOULDER_TAP_POSE = {
 const ROW_POSE = {
   spineRotation: [0, 0, 6],
   torsoRotation: [70],
-  rightArm: { direction: [26, 25], flexion: 118, swivel: 10, roll: 90, fingerFlexionRatio: 1 },
+  rightArm: { ...FIST, direction: [26, 25], flexion: 118, swivel: 10 },
   holdSec: 0.2,
 };
 const RIGHT_FOREARM_DOWN_POSE = {
@@ -29,7 +28,7 @@ function createPlankStepPose(leftOffset, rightOffset) {
   };
 }
 
-export const PLANK_MOTIONS = [
+export const UPPER_BODY_PLANK_MOTIONS = [
   {
     id: 'shoulder-tap',
     hasMat: true,

@@ -1,6 +1,10 @@
 import { alternateSides } from '../alternateSides.js';
-import { HIGH_PLANK_POSE, PUSH_UP_BOTTOM_POSE, QUADRUPED_POSE } from '../basePoses.js';
-import { WIDE_PLANK_LEGS } from './sharedPoses.js';
+import {
+  HIGH_PLANK_POSE,
+  PUSH_UP_BOTTOM_POSE,
+  QUADRUPED_POSE,
+  WIDE_PLANK_LEGS,
+} from '../basePoses.js';
 
 const ROTATED_PLANK_POSE = {
   pelvisPosition: [-4, 48, -12],

@@ -1,13 +1,7 @@
 import { alternateSides } from '../alternateSides.js';
-import { STANDING_POSE } from '../basePoses.js';
+import { ARMS_OUTSTRETCHED, FIST, STANDING_POSE } from '../basePoses.js';
 
-const ARMS_GOALPOST = {
-  direction: [128, 85],
-  flexion: 96,
-  swivel: 39,
-  roll: 90,
-  fingerFlexionRatio: 1,
-};
+const FOREARMS_VERTICAL = { ...FIST, direction: [128, 85], flexion: 96, swivel: 39 };
 const ARM_CIRCLE_DIRECTIONS = [
   [106, 86],
   [101, 75],
@@ -18,11 +12,11 @@ const ARM_CIRCLE_DIRECTIONS = [
   [90, 102],
   [101, 97],
 ];
-const FOREARMS_LEVEL_POSE = {
-  arms: { ...ARMS_GOALPOST, direction: [88, 46], swivel: 84 },
+const FOREARMS_HORIZONTAL_POSE = {
+  arms: { ...FOREARMS_VERTICAL, direction: [88, 46], swivel: 84 },
   isEased: false,
 };
-const ARMS_OPEN_POSE = { arms: { direction: [88, 88], flexion: 4 } };
+const ARMS_OPEN_POSE = { arms: ARMS_OUTSTRETCHED };
 const ARMS_CROSSED_POSE = {
   leftArm: { direction: [70, -42], flexion: 6 },
   rightArm: { direction: [90, -42], flexion: 6 },
@@ -42,8 +36,8 @@ export const STANDING_ARM_MOTIONS = [
     thumbnailKeyframeIndex: 0,
     basePose: { ...STANDING_POSE, durationSec: 0.9 },
     keyframes: [
-      { arms: ARMS_GOALPOST },
-      { arms: { ...ARMS_GOALPOST, direction: [170, 76], flexion: 10, swivel: 79 } },
+      { arms: FOREARMS_VERTICAL },
+      { arms: { ...FOREARMS_VERTICAL, direction: [170, 76], flexion: 10, swivel: 79 } },
     ],
   },
   {
@@ -66,8 +60,8 @@ export const STANDING_ARM_MOTIONS = [
     camera: { yaw: 42 },
     basePose: { ...STANDING_POSE, durationSec: 0.9 },
     keyframes: [
-      { arms: ARMS_GOALPOST },
-      { arms: { ...ARMS_GOALPOST, direction: [124, -19], swivel: -7 }, holdSec: 0.3 },
+      { arms: FOREARMS_VERTICAL },
+      { arms: { ...FOREARMS_VERTICAL, direction: [124, -19], swivel: -7 }, holdSec: 0.3 },
     ],
   },
   {
@@ -76,10 +70,10 @@ export const STANDING_ARM_MOTIONS = [
     thumbnailKeyframeIndex: 2,
     basePose: { ...STANDING_POSE, durationSec: 0.55 },
     keyframes: [
-      { arms: ARMS_GOALPOST, holdSec: 0.2 },
-      FOREARMS_LEVEL_POSE,
-      { arms: { ...ARMS_GOALPOST, direction: [52, 60], swivel: 108 } },
-      FOREARMS_LEVEL_POSE,
+      { arms: FOREARMS_VERTICAL, holdSec: 0.2 },
+      FOREARMS_HORIZONTAL_POSE,
+      { arms: { ...FOREARMS_VERTICAL, direction: [52, 60], swivel: 108 } },
+      FOREARMS_HORIZONTAL_POSE,
     ],
   },
 ];

@@ -1,4 +1,4 @@
-// A wall is always on the -x side, so a figure that faces it has a yaw of 180 degrees
+// A wall is always on the -x side, so a figure that faces it has a `torsoRotation` yaw of 180
 // and its outward `target` z is negative.
 const FEET_FACING_WALL = { target: [-12, 0, -10], yaw: 180 };
 const PALMS_ON_WALL = { yaw: 180, pitch: -90 };
