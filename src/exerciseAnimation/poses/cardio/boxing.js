@@ -20,10 +20,11 @@ const PARALLEL_STANCE_POSE = {
   legs: { target: [12, 0, 27], yaw: 14, swivel: 8 },
 };
 const PIVOTED_LEG = { ...PARALLEL_STANCE_POSE.legs, yaw: -22, pitch: 36, swivel: 0 };
-const FIST_AT_TOP = { direction: [122, -17], flexion: 96, swivel: 72, fingerFlexionRatio: 1 };
-const FIST_AT_FRONT = { direction: [104, -13], flexion: 86, swivel: 86, fingerFlexionRatio: 1 };
-const FIST_AT_BOTTOM = { direction: [88, -16], flexion: 108, swivel: 98, fingerFlexionRatio: 1 };
-const FIST_AT_BACK = { direction: [110, -21], flexion: 122, swivel: 80, fingerFlexionRatio: 1 };
+const FIST_AT_TOP = { direction: [136, -18], flexion: 74, swivel: 60, fingerFlexionRatio: 1 };
+const FIST_AT_FRONT = { direction: [118, -12], flexion: 54, swivel: 66, fingerFlexionRatio: 1 };
+const FIST_AT_BOTTOM = { direction: [100, -15], flexion: 88, swivel: 70, fingerFlexionRatio: 1 };
+const FIST_AT_BACK = { direction: [121, -22], flexion: 108, swivel: 60, fingerFlexionRatio: 1 };
+const HOOK_ARM = { flexion: 90, swivel: 80, fingerFlexionRatio: 1 };
 const WEAVE_POSE = {
   pelvisPosition: [-14, 69, 12],
   torsoRotation: [26, 12],
@@ -86,24 +87,33 @@ export const BOXING_MOTIONS = [
   },
   {
     id: 'hooks',
-    camera: { yaw: 88, pitch: 12 },
+    camera: { yaw: 90, pitch: 2 },
     thumbnailKeyframeIndex: 2,
     basePose: { ...PARALLEL_STANCE_POSE, durationSec: 0.26 },
     keyframes: alternateSides([
       {},
       {
-        spineRotation: [0, 0, 8],
-        headRotation: [0, 0, -8],
-        rightArm: { direction: [104, 48], flexion: 88, swivel: 76, fingerFlexionRatio: 1 },
-        durationSec: 0.18,
+        pelvisPosition: [-3, 83, 5],
+        torsoRotation: [6, 0, 8],
+        spineRotation: [0, 0, 10],
+        headRotation: [0, 0, -16],
+        rightArm: { ...HOOK_ARM, direction: [110, 28] },
+        durationSec: 0.16,
+      },
+      {
+        torsoRotation: [6, 0, -10],
+        headRotation: [0, 0, 10],
+        rightArm: { ...HOOK_ARM, direction: [116, 30] },
+        rightLeg: { ...PIVOTED_LEG, yaw: -6, pitch: 24 },
+        durationSec: 0.16,
         isEased: false,
       },
       {
         pelvisPosition: [-1, 85, -5],
-        torsoRotation: [6, 0, -20],
-        spineRotation: [0, 0, -6],
-        headRotation: [0, 0, 22],
-        rightArm: { direction: [106, 22], flexion: 94, swivel: 90, fingerFlexionRatio: 1 },
+        torsoRotation: [6, 0, -26],
+        spineRotation: [0, 0, -20],
+        headRotation: [0, 0, 40],
+        rightArm: { ...HOOK_ARM, direction: [108, 14], swivel: 90 },
         rightLeg: PIVOTED_LEG,
         holdSec: 0.1,
         durationSec: 0.28,
@@ -112,9 +122,9 @@ export const BOXING_MOTIONS = [
   },
   {
     id: 'speed-bag',
-    camera: { yaw: 72, pitch: 14 },
+    camera: { yaw: 24, pitch: 6 },
     thumbnailKeyframeIndex: 2,
-    basePose: { ...PARALLEL_STANCE_POSE, torsoRotation: [2], durationSec: 0.13, isEased: false },
+    basePose: { ...PARALLEL_STANCE_POSE, torsoRotation: [2], durationSec: 0.15, isEased: false },
     // One and a half circles per side, so the mirrored keyframes continue the same rotation.
     keyframes: alternateSides([
       { pelvisPosition: [0, 84, 0], leftArm: FIST_AT_BOTTOM, rightArm: FIST_AT_TOP },

@@ -11,7 +11,7 @@ const MID_KNEE_DRIVE_POSE = {
 const PLANK_JACK_FLIGHT_POSE = {
   pelvisPosition: [-0.5, 47, 0],
   torsoRotation: [79],
-  legs: { direction: [12, 47], flexion: 6 },
+  legs: { direction: [10, 64], flexion: 6 },
   isEased: false,
 };
 
@@ -34,9 +34,9 @@ export const CARDIO_PLANK_MOTIONS = [
   {
     id: 'cross-body-mountain-climber',
     hasMat: true,
-    camera: { yaw: 18, pitch: 16 },
-    thumbnailKeyframeIndex: 2,
-    basePose: { ...HIGH_PLANK_POSE, headRotation: [-12], durationSec: 0.22 },
+    camera: { yaw: 52, pitch: 8 },
+    thumbnailKeyframeIndex: 6,
+    basePose: { ...HIGH_PLANK_POSE, headRotation: [-28], durationSec: 0.25 },
     keyframes: alternateSides([
       { pelvisPosition: [-2, 47, 0], torsoRotation: [79] },
       MID_KNEE_DRIVE_POSE,
@@ -44,8 +44,8 @@ export const CARDIO_PLANK_MOTIONS = [
         pelvisPosition: [-5, 50, 0],
         torsoRotation: [79.5, 0, 36],
         spineRotation: [8, 0, -36],
-        leftLeg: { direction: [72, -2], flexion: 130, swivel: -10, pitch: 45 },
-        holdSec: 0.1,
+        leftLeg: { direction: [68, 18], flexion: 124, swivel: -20, pitch: 45 },
+        holdSec: 0.25,
       },
       MID_KNEE_DRIVE_POSE,
     ]),

@@ -2,9 +2,13 @@ import { alternateSides } from '../alternateSides.js';
 import { FOREARM_PLANK_POSE, HIGH_PLANK_POSE } from '../basePoses.js';
 
 const HIP_DIP_POSE = {
-  pelvisPosition: [0.8, 19, 14],
-  torsoRotation: [74, -38, -56],
-  spineRotation: [-22, 27, 55],
+  pelvisPosition: [3, 21, 13],
+  torsoRotation: [77, -22, -60],
+  spineRotation: [-10, 14, 57],
+  headRotation: [-4],
+  leftLeg: { target: [-84, 2, 8], pitch: 38, yaw: 62, roll: -56 },
+  rightLeg: { target: [-84, 2, 8], pitch: 46, yaw: -88, roll: 80 },
+  holdSec: 0.2,
 };
 const PLANK_LEG_LIFT_POSE = { rightLeg: { direction: [-24], pitch: 20 }, holdSec: 0.3 };
 const ARM_REACH_POSE = { leftArm: { direction: [165], flexion: 4 }, holdSec: 0.4 };
@@ -24,7 +28,7 @@ export const MOVING_PLANK_MOTIONS = [
   {
     id: 'plank-hip-dip',
     hasMat: true,
-    camera: { yaw: 56, pitch: 18 },
+    camera: { yaw: -62, pitch: 12 },
     basePose: {
       ...FOREARM_PLANK_POSE,
       pelvisPosition: [1.5, 36, 0],
@@ -57,9 +61,9 @@ export const MOVING_PLANK_MOTIONS = [
   {
     id: 'body-saw',
     hasMat: true,
-    camera: { yaw: 4 },
+    camera: { yaw: 44, pitch: 5 },
     thumbnailKeyframeIndex: 2,
-    basePose: { ...FOREARM_PLANK_POSE, durationSec: 0.55 },
+    basePose: { ...FOREARM_PLANK_POSE, arms: { target: [82, 0, 14] }, durationSec: 0.55 },
     keyframes: [
       {
         pelvisPosition: [9.8, 24.8, 0],
@@ -68,8 +72,8 @@ export const MOVING_PLANK_MOTIONS = [
       },
       { isEased: false },
       {
-        pelvisPosition: [-9.5, 25.1, 0],
-        torsoRotation: [86.6],
+        pelvisPosition: [-9.2, 21.5, 0],
+        torsoRotation: [87],
         legs: { ...FOREARM_PLANK_POSE.legs, pitch: 24 },
       },
       { isEased: false },

@@ -21,14 +21,13 @@ const HALF_KNEELING_POSE = {
 export const FULL_BODY_LUNGE_MOTIONS = [
   {
     id: 'reverse-lunge-knee-drive',
-    thumbnailKeyframeIndex: 3,
     basePose: { ...STANDING_POSE, durationSec: 0.45 },
     keyframes: alternateSides([
       { arcHeight: 11, durationSec: 0.9 },
       {
         ...REVERSE_LUNGE_POSE,
-        torsoRotation: [12],
-        headRotation: [-8],
+        torsoRotation: [22],
+        headRotation: [-14],
         leftArm: ARM_SWING_BACK,
         rightArm: ARM_SWING_FORWARD,
       },

@@ -66,7 +66,13 @@ const LOW_PIKE_POSE = {
   arcHeight: 1,
   isEased: false,
 };
-const LEG_SWING_POSE = { ...LOW_PIKE_POSE, rightLeg: { direction: [24], flexion: 92, pitch: 35 } };
+const LEG_SWING_POSE = {
+  ...LOW_PIKE_POSE,
+  pelvisPosition: [-23, 68, 0],
+  torsoRotation: [114],
+  legs: { ...PLANK_LEGS, pitch: 54 },
+  rightLeg: { direction: [82], flexion: 124, pitch: 35 },
+};
 
 export const FULL_BODY_PLANK_MOTIONS = [
   {
@@ -101,7 +107,6 @@ export const FULL_BODY_PLANK_MOTIONS = [
   {
     id: 'downward-dog-knee-drive',
     hasMat: true,
-    thumbnailKeyframeIndex: 2,
     basePose: { ...HIGH_PLANK_POSE, durationSec: 0.55, arcHeight: 1 },
     keyframes: [
       { ...DOWNWARD_DOG_POSE, rightLeg: { direction: [2], flexion: 4, pitch: 35 } },

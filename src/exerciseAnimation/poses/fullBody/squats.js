@@ -72,7 +72,7 @@ export const FULL_BODY_SQUAT_MOTIONS = [
   },
   {
     id: 'squat-knee-to-elbow',
-    camera: { yaw: 82 },
+    camera: { yaw: 18 },
     thumbnailKeyframeIndex: 2,
     basePose: { ...SQUAT_STANCE_POSE, arms: ELBOWS_WIDE, durationSec: 0.65 },
     keyframes: alternateSides([

@@ -1,8 +1,8 @@
 import { ARMS_FORWARD, HANDS_ON_HIPS, QUADRUPED_POSE } from '../basePoses.js';
 
 const STRAIGHT_LEG = { flexion: 2, pitch: 30 };
-const OUTER_ARC_POSE = { rightLeg: { ...STRAIGHT_LEG, direction: [36, 132] }, isEased: false };
-const INNER_ARC_POSE = { rightLeg: { ...STRAIGHT_LEG, direction: [34, -135] }, isEased: false };
+const OUTER_ARC_POSE = { rightLeg: { ...STRAIGHT_LEG, direction: [42, 134] }, isEased: false };
+const INNER_ARC_POSE = { rightLeg: { ...STRAIGHT_LEG, direction: [40, -140] }, isEased: false };
 const TALL_KNEELING_POSE = {
   pelvisPosition: [0, 47.2, 0],
   legs: { target: [-55, 9.5, 10], pitch: 160 },
@@ -37,14 +37,14 @@ export const KNEELING_MOTIONS = [
   {
     id: 'rainbow-kick',
     hasMat: true,
-    camera: { yaw: -58, pitch: 16 },
+    camera: { yaw: -72, pitch: 12 },
     thumbnailKeyframeIndex: 2,
-    basePose: { ...QUADRUPED_POSE, durationSec: 0.45 },
+    basePose: { ...QUADRUPED_POSE, headRotation: [-24], durationSec: 0.45 },
     keyframes: [
-      { rightLeg: { ...STRAIGHT_LEG, direction: [38, 68] } },
+      { rightLeg: { ...STRAIGHT_LEG, direction: [44, 68] }, holdSec: 0.15 },
       OUTER_ARC_POSE,
       INNER_ARC_POSE,
-      { rightLeg: { ...STRAIGHT_LEG, direction: [32, -64] } },
+      { rightLeg: { ...STRAIGHT_LEG, direction: [32, -62] }, holdSec: 0.15 },
       INNER_ARC_POSE,
       OUTER_ARC_POSE,
     ],

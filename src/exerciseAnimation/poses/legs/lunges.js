@@ -1,10 +1,10 @@
 import { alternateSides } from '../alternateSides.js';
 import {
+  ARMS_FORWARD,
   ARM_SWING_BACK,
   ARM_SWING_FORWARD,
   FORWARD_LUNGE_POSE,
   HANDS_CLASPED,
-  HANDS_ON_HIPS,
   HANDS_ON_HIPS_POSE,
   REVERSE_LUNGE_POSE,
   STANDING_POSE,
@@ -69,7 +69,7 @@ export const LUNGE_MOTIONS = [
   {
     id: 'split-squat',
     camera: { yaw: 8 },
-    basePose: { ...STANDING_POSE, torsoRotation: [3], arms: HANDS_ON_HIPS, durationSec: 1.1 },
+    basePose: { ...STANDING_POSE, torsoRotation: [3], arms: ARMS_FORWARD, durationSec: 1.1 },
     keyframes: [
       { pelvisPosition: [-35, 80, 0], rightLeg: { target: [-82, 0, 10], pitch: 52 } },
       { pelvisPosition: [-36, 51, 0], rightLeg: { target: [-82, 0, 10], pitch: 74 } },
@@ -94,7 +94,7 @@ export const LUNGE_MOTIONS = [
   },
   {
     id: 'pendulum-lunge',
-    thumbnailKeyframeIndex: 3,
+    thumbnailKeyframeIndex: 2,
     basePose: {
       ...STANDING_POSE,
       arms: { ...ARM_SWING_FORWARD, direction: [35] },

@@ -78,14 +78,14 @@ export const LUNGE_STRETCH_MOTIONS = [
   {
     id: 'lizard-pose',
     hasMat: true,
-    camera: { yaw: 14, pitch: 6 },
+    camera: { yaw: 46, pitch: 10 },
     basePose: {
-      headRotation: [-12],
-      rightLeg: { target: [44, 0, 31], yaw: 15, swivel: 18 },
+      headRotation: [-22],
+      rightLeg: { target: [48, 0, 32], yaw: 15, swivel: 46 },
       leftLeg: { target: [-91, 9.5, 8], pitch: 160 },
     },
     keyframes: buildStretchKeyframes(
-      { pelvisPosition: [-3, 31, 0], torsoRotation: [66], arms: { target: [58, 0, 12] } },
+      { pelvisPosition: [-3, 31, 0], torsoRotation: [62], arms: { target: [56, 0, 12] } },
       { pelvisPosition: [0.5, 26, 0], torsoRotation: [84], arms: { target: [71, 0, 11] } },
     ),
   },

@@ -1,6 +1,7 @@
 import { alternateSides } from '../alternateSides.js';
-import { FIST, FOREARM_PLANK_POSE, HIGH_PLANK_POSE, WIDE_PLANK_LEGS } from '../basePoses.js';
+import { FIST, FOREARM_PLANK_POSE, HIGH_PLANK_POSE } from '../basePoses.js';
 
+const WIDE_PLANK_LEGS = { target: [-83, 0, 17], pitch: 78 };
 const SHOULDER_TAP_POSE = {
   rightArm: { direction: [84, -58], flexion: 122, swivel: 85, fingerFlexionRatio: 0.5 },
 };

@@ -1,11 +1,12 @@
 import { PRONE_POSE } from '../basePoses.js';
 
 // From a side view, the far arm projects upward and appears vertical.
-const ELEVATED_CAMERA = { yaw: -66, pitch: 48 };
-const CHEST_LIFT_POSE = { spineRotation: [-18], headRotation: [-8] };
-const ARMS_W_RAISED = { direction: [102, 100], flexion: 117, swivel: 24, roll: 90 };
-const ARMS_Y_RAISED = { direction: [148, 92], flexion: 4, swivel: 55, roll: 90 };
-const ARMS_T_RAISED = { direction: [90, 102], flexion: 4, roll: 90 };
+const ELEVATED_CAMERA = { yaw: -58, pitch: 36 };
+const CHEST_LOWERED_POSE = { spineRotation: [2], headRotation: [2], holdSec: 0.2 };
+const CHEST_LIFT_POSE = { spineRotation: [-22], headRotation: [6] };
+const ARMS_W_RAISED = { direction: [96, 104], flexion: 106, swivel: 20, roll: 90 };
+const ARMS_Y_RAISED = { direction: [142, 92], flexion: 4, swivel: 55, roll: 90 };
+const ARMS_T_RAISED = { direction: [90, 106], flexion: 4, roll: 90 };
 const MID_SWEEP_POSE = { arms: { ...ARMS_T_RAISED, direction: [90, 90] }, isEased: false };
 
 export const PRONE_RAISE_MOTIONS = [
@@ -15,7 +16,10 @@ export const PRONE_RAISE_MOTIONS = [
     camera: ELEVATED_CAMERA,
     basePose: { ...PRONE_POSE, durationSec: 0.9 },
     keyframes: [
-      { arms: { ...ARMS_W_RAISED, direction: [116, 74], flexion: 104, swivel: 22 } },
+      {
+        ...CHEST_LOWERED_POSE,
+        arms: { ...ARMS_W_RAISED, direction: [100, 70], flexion: 108, swivel: 0 },
+      },
       { ...CHEST_LIFT_POSE, arms: ARMS_W_RAISED, holdSec: 0.5 },
     ],
   },
@@ -25,7 +29,7 @@ export const PRONE_RAISE_MOTIONS = [
     camera: ELEVATED_CAMERA,
     basePose: { ...PRONE_POSE, durationSec: 0.9 },
     keyframes: [
-      { arms: { ...ARMS_Y_RAISED, direction: [146, 69] } },
+      { ...CHEST_LOWERED_POSE, arms: { ...ARMS_Y_RAISED, direction: [140, 75] } },
       { ...CHEST_LIFT_POSE, arms: ARMS_Y_RAISED, holdSec: 0.5 },
     ],
   },
@@ -35,7 +39,7 @@ export const PRONE_RAISE_MOTIONS = [
     camera: ELEVATED_CAMERA,
     basePose: { ...PRONE_POSE, durationSec: 0.9 },
     keyframes: [
-      { arms: { ...ARMS_T_RAISED, direction: [90, 80] } },
+      { ...CHEST_LOWERED_POSE, arms: { ...ARMS_T_RAISED, direction: [90, 80] } },
       { ...CHEST_LIFT_POSE, arms: ARMS_T_RAISED, holdSec: 0.5 },
     ],
   },

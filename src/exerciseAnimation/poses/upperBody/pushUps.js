@@ -1,10 +1,5 @@
 import { alternateSides } from '../alternateSides.js';
-import {
-  HIGH_PLANK_POSE,
-  PUSH_UP_BOTTOM_POSE,
-  QUADRUPED_POSE,
-  WIDE_PLANK_LEGS,
-} from '../basePoses.js';
+import { HIGH_PLANK_POSE, PUSH_UP_BOTTOM_POSE, QUADRUPED_POSE } from '../basePoses.js';
 
 const ROTATED_PLANK_POSE = {
   pelvisPosition: [-4, 48, -12],
@@ -19,8 +14,9 @@ const ROTATION_KEYFRAMES = [PUSH_UP_BOTTOM_POSE, { arcHeight: 3 }, ROTATED_PLANK
 // The shoulders are lower at the top when the hands are not directly below them.
 const LOWERED_TOP_POSE = { pelvisPosition: [1, 38.3, 0], torsoRotation: [73] };
 const ARCHER_BOTTOM_POSE = {
-  pelvisPosition: [3, 21, 10],
-  torsoRotation: [86, 7],
+  pelvisPosition: [3.4, 21, 10],
+  torsoRotation: [86, 2],
+  spineRotation: [0, 8],
   headRotation: [-42],
 };
 const SPIDERMAN_BOTTOM_POSE = {
@@ -115,13 +111,14 @@ export const PUSH_UP_MOTIONS = [
   },
   {
     id: 'archer-push-up',
-    camera: { yaw: 82, pitch: 18 },
+    hasMat: true,
+    camera: { yaw: 70, pitch: 26 },
     basePose: {
+      ...HIGH_PLANK_POSE,
       pelvisPosition: [2.5, 33, 0],
       torsoRotation: [77],
       headRotation: [-24],
       arms: { target: [46, 0, 52], yaw: 60, swivel: 40 },
-      legs: WIDE_PLANK_LEGS,
       durationSec: 1,
     },
     keyframes: alternateSides([{}, ARCHER_BOTTOM_POSE]),
