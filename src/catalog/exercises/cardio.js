@@ -306,7 +306,7 @@ export const CARDIO_EXERCISES = [
     difficulty: 1,
     isStanding: true,
     steps: [
-      'Lift your elbows and hold your fists at chin height.',
+      'Lift your elbows and hold your fists at face height.',
       'Roll your fists around each other in quick circles.',
       'Shift your weight from foot to foot.',
     ],
@@ -394,7 +394,7 @@ export const CARDIO_EXERCISES = [
     isStanding: true,
     steps: [
       'With feet together, hop sideways over an imaginary line.',
-      'Land with soft knees and hop straight back.',
+      'Land with soft knees and hop back the other way.',
     ],
   },
   {

@@ -55,9 +55,9 @@ export const CORE_EXERCISES = [
     met: MET_MODERATE,
     difficulty: 2,
     steps: [
-      'Lie back with your shoulders and feet off the floor.',
-      'Turn one elbow to the opposite knee.',
-      'Straighten the other leg, then swap sides.',
+      'Lie back, hands behind your head, shoulders and feet up.',
+      'Turn one elbow to the opposite knee, other leg straight.',
+      'Swap sides without pulling on your neck.',
     ],
   },
   {
@@ -78,8 +78,8 @@ export const CORE_EXERCISES = [
     difficulty: 2,
     steps: [
       'Lie on your back and lift your straight legs.',
-      'Lower them slowly, stopping just above the floor.',
-      'Keep your lower back pressed down.',
+      'Lower them slowly towards the floor.',
+      'Go only as low as you can without arching your back.',
     ],
   },
   {
@@ -102,7 +102,7 @@ export const CORE_EXERCISES = [
     premium: false,
     steps: [
       'Start on your hands and knees with a flat back.',
-      'Reach one arm forward and the opposite leg back.',
+      'Reach one arm forwards and the opposite leg back.',
       'Keep your hips level, then swap sides.',
     ],
   },
@@ -158,7 +158,7 @@ export const CORE_EXERCISES = [
     met: MET_MODERATE,
     difficulty: 1,
     steps: [
-      'Place your hands under your shoulders, arms straight.',
+      'Rest on your hands and toes, hands under shoulders.',
       'Hold a straight line from head to heels.',
     ],
   },
@@ -288,7 +288,7 @@ export const CORE_EXERCISES = [
     sideSwitch: true,
     steps: [
       'Lie on your side, knees bent, top hand behind your head.',
-      'Lift your ribs towards your hip, then lower slowly.',
+      'Lift your shoulders sideways, then lower slowly.',
     ],
   },
   {
@@ -376,6 +376,7 @@ export const CORE_EXERCISES = [
     steps: [
       'Lie back with your arms, shoulders and legs lifted.',
       'Rock forwards and back without changing shape.',
+      'Keep your lower back rounded.',
     ],
   },
   {
@@ -385,7 +386,7 @@ export const CORE_EXERCISES = [
     difficulty: 3,
     steps: [
       'Lie on your back, arms wide and legs pointing up.',
-      'Lower both legs to one side, then to the other.',
+      'Lower both legs slowly to one side, then to the other.',
       'Keep both shoulders on the floor.',
     ],
   },
@@ -440,7 +441,7 @@ export const CORE_EXERCISES = [
     difficulty: 3,
     steps: [
       'Start in a plank on your forearms.',
-      'Rock forwards and back on your toes.',
+      'Push back through your heels, then rock forwards.',
       'Keep a straight line from head to heels.',
     ],
   },

@@ -48,7 +48,7 @@ export const LEG_EXERCISES = [
     needsWall: true,
     isStanding: true,
     steps: [
-      'Slide down a wall until your thighs are level.',
+      'Slide your back down a wall until your thighs are level.',
       'Keep your knees over your ankles, arms out in front.',
       'Press your back into the wall and keep breathing.',
     ],
@@ -149,7 +149,7 @@ export const LEG_EXERCISES = [
     sideSwitch: true,
     isStanding: true,
     steps: [
-      'Stand in a long stride with your back heel up.',
+      'Stand in a long stride, back heel up, arms out in front.',
       'Lower your back knee towards the floor.',
       'Rise without moving your feet.',
     ],
@@ -231,7 +231,7 @@ export const LEG_EXERCISES = [
     difficulty: 1,
     sideSwitch: true,
     steps: [
-      'Lie on your side with your knees bent.',
+      'Lie on your side, knees bent, propped on your forearm.',
       'Keep your feet together and lift your top knee.',
       'Lower it without rolling your hips back.',
     ],
@@ -466,8 +466,8 @@ export const LEG_EXERCISES = [
     sideSwitch: true,
     steps: [
       'On all fours, reach one leg back and to the side.',
-      'Sweep it up and over your other foot.',
-      'Sweep it back, keeping your hips steady.',
+      'Sweep it in a high arc over your other foot.',
+      'Sweep it back without arching your lower back.',
     ],
   },
   {
@@ -608,7 +608,7 @@ export const LEG_EXERCISES = [
     steps: [
       'Balance on one leg, the other bent behind you.',
       'Reach forwards and lower your back knee.',
-      'Stand up before it touches the floor.',
+      'Stand up before that knee touches the floor.',
     ],
   },
   {
@@ -632,7 +632,7 @@ export const LEG_EXERCISES = [
     steps: [
       'Kneel tall and squeeze your glutes.',
       'Lean back slowly, straight from knees to head.',
-      'Go only as far as your knees allow, then rise.',
+      'Go only as far as feels good on your knees, then rise.',
     ],
   },
   {

@@ -65,7 +65,7 @@ export const STRETCHING_EXERCISES = [
     sideSwitch: true,
     isStanding: true,
     steps: [
-      'Put one heel forward with that leg straight.',
+      'Put one heel in front with that leg straight.',
       'Bend the other knee and push your hips back.',
       'Lean forwards with a flat back.',
     ],
@@ -91,7 +91,7 @@ export const STRETCHING_EXERCISES = [
     isStanding: true,
     steps: [
       'Stand with one hand on your hip.',
-      'Reach the other arm overhead and lean away from it.',
+      'Reach the other arm overhead and lean towards that hip.',
       'Keep your chest facing forwards.',
     ],
   },
@@ -167,7 +167,7 @@ export const STRETCHING_EXERCISES = [
     isStanding: true,
     steps: [
       'Stand tall and tilt one ear towards your shoulder.',
-      'Rest that hand on your head without pulling.',
+      'Rest the hand on that side on your head. Don’t pull.',
       'Reach the other hand towards the floor.',
     ],
   },
@@ -299,9 +299,10 @@ export const STRETCHING_EXERCISES = [
     name: 'Wide-leg forward fold',
     met: MET_STRETCHING,
     difficulty: 2,
+    isStanding: true,
     steps: [
       'Stand with your feet wide and toes pointing forwards.',
-      'Fold from your hips and lower your hands to the floor.',
+      'Fold from your hips and reach towards the floor.',
       'Relax your neck, then come up slowly.',
     ],
   },
@@ -393,6 +394,7 @@ export const STRETCHING_EXERCISES = [
     steps: [
       'Kneel in a long lunge, hands inside your front foot.',
       'Sink your hips and lower to your forearms if you can.',
+      'Keep your front knee over your ankle.',
     ],
   },
   {

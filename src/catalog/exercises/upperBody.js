@@ -83,7 +83,7 @@ export const UPPER_BODY_EXERCISES = [
     premium: false,
     steps: [
       'Lie face down with your arms bent in a W.',
-      'Squeeze your shoulder blades to lift your arms.',
+      'Lift your arms and chest, shoulder blades together.',
       'Keep looking at the floor, then lower slowly.',
     ],
   },
@@ -117,7 +117,7 @@ export const UPPER_BODY_EXERCISES = [
     met: MET_VIGOROUS,
     difficulty: 2,
     steps: [
-      'Set your hands well outside your shoulders.',
+      'Start in a high plank, hands well outside your shoulders.',
       'Lower your chest, body in one straight line.',
       'Press back up.',
     ],
@@ -140,7 +140,7 @@ export const UPPER_BODY_EXERCISES = [
     difficulty: 3,
     steps: [
       'From a high plank, walk in and lift your hips.',
-      'Bend your elbows to lower your head gently.',
+      'Bend your elbows until your head is just off the floor.',
       'Press back up, keeping your hips high.',
     ],
   },
@@ -267,7 +267,7 @@ export const UPPER_BODY_EXERCISES = [
     difficulty: 1,
     steps: [
       'Lie face down with your arms out in a T.',
-      'Squeeze your shoulder blades to lift your arms.',
+      'Lift your arms and chest, shoulder blades together.',
       'Lower slowly, keeping your neck long.',
     ],
   },
@@ -345,7 +345,7 @@ export const UPPER_BODY_EXERCISES = [
     met: MET_VIGOROUS,
     difficulty: 3,
     steps: [
-      'As you lower, draw one knee towards its elbow.',
+      'Lower into a push-up, drawing one knee out to your elbow.',
       'Return the foot as you press up.',
       'Change sides each time.',
     ],
@@ -378,7 +378,7 @@ export const UPPER_BODY_EXERCISES = [
     met: MET_VIGOROUS,
     difficulty: 3,
     steps: [
-      'Set your hands very wide, fingers turned out.',
+      'Start in a high plank, hands very wide and turned out.',
       'Lower towards one hand, the other arm straight.',
       'Press up and change sides.',
     ],
@@ -424,7 +424,7 @@ export const UPPER_BODY_EXERCISES = [
     difficulty: 2,
     sideSwitch: true,
     steps: [
-      'With your hands behind you, lift your hips and one leg.',
+      'Sit, hands behind you, and lift your hips and one leg.',
       'Bend your elbows straight back.',
       'Press up, keeping the leg raised.',
     ],
