@@ -9,6 +9,7 @@ import ReorderableList, {
 import { findExercise } from 'catalog/exercises';
 import { Card } from 'components/Card';
 import { ExerciseLabel } from 'components/exercise/ExerciseLabel';
+import { ExerciseThumbnail } from 'components/exercise/ExerciseThumbnail';
 import { Icon } from 'components/Icon';
 import { IconButton } from 'components/IconButton';
 import { LockIcon } from 'components/IconCircle';
@@ -52,6 +53,7 @@ function DraftRow({ exercise, positionLabel, onMove, onRemove }) {
           size={24}
           color={isDragged ? 'primaryForeground' : 'onSurfaceMuted'}
         />
+        <ExerciseThumbnail exercise={exercise} size={48} />
         <ExerciseLabel exercise={exercise} />
         {isLocked && <LockIcon size={24} />}
       </Pressable>
