@@ -15,9 +15,7 @@ export function AccountProvider({ account, children }) {
       focusManager.setFocused(appState === 'active');
       if (appState === 'active') account.refreshAccountData();
     });
-    const unsubscribeFromNetwork = network.subscribe((isOnline) => {
-      if (isOnline) account.refreshAccountData();
-    });
+    const unsubscribeFromNetwork = network.subscribeToReconnect(account.refreshAccountData);
     return () => {
       appStateSubscription.remove();
       unsubscribeFromNetwork();

@@ -3,29 +3,22 @@ import { ignoreErrors } from './support/ignoreErrors';
 
 export function createNetwork() {
   return {
-    /** Calls `listener(isOnline)` once the state is known and on each change. Returns `unsubscribe`. */
-    subscribe(listener) {
-      let isSubscribed = true;
+    /** Calls `listener` on each change from offline to online. Returns `unsubscribe`. */
+    subscribeToReconnect(listener) {
       let isOnline = null;
 
+      async function readInitialState() {
+        const { isConnected } = await getNetworkStateAsync();
+        isOnline ??= isConnected;
+      }
+
       // Android also emits an event when only the capabilities of a network change.
-      function handleState({ isConnected }) {
-        if (!isSubscribed || isConnected === isOnline) return;
+      const subscription = addNetworkStateListener(({ isConnected }) => {
+        if (isConnected && isOnline === false) listener();
         isOnline = isConnected;
-        listener(isOnline);
-      }
-
-      async function reportInitialState() {
-        const state = await ignoreErrors(getNetworkStateAsync)();
-        if (state && isOnline === null) handleState(state);
-      }
-
-      const subscription = addNetworkStateListener(handleState);
-      reportInitialState();
-      return () => {
-        isSubscribed = false;
-        subscription.remove();
-      };
+      });
+      ignoreErrors(readInitialState)();
+      return () => subscription.remove();
     },
   };
 }

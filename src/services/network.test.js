@@ -18,27 +18,33 @@ beforeEach(() => {
     new Promise((resolve) => setTimeout(resolve, 10, { isConnected: false })),
   );
   listener = jest.fn();
-  unsubscribe = createNetwork().subscribe(listener);
+  unsubscribe = createNetwork().subscribeToReconnect(listener);
 });
 
-test('reports the initial state', async () => {
+test('reports each change from offline to online', () => {
+  [false, true, true, false, true].forEach((isConnected) => emitState({ isConnected }));
+  expect(listener).toHaveBeenCalledTimes(2);
+});
+
+test('reports the first connection after an offline launch', async () => {
   await resolveInitialState();
-  expect(listener.mock.calls).toEqual([[false]]);
+  emitState({ isConnected: true });
+  expect(listener).toHaveBeenCalledTimes(1);
 });
 
-test('reports only changes', () => {
-  [true, true, false, true].forEach((isConnected) => emitState({ isConnected }));
-  expect(listener.mock.calls).toEqual([[true], [false], [true]]);
+test('reports nothing for an online launch', () => {
+  emitState({ isConnected: true });
+  expect(listener).not.toHaveBeenCalled();
 });
 
 test('ignores an initial state that arrives after an event', async () => {
   emitState({ isConnected: true });
   await resolveInitialState();
-  expect(listener.mock.calls).toEqual([[true]]);
+  emitState({ isConnected: true });
+  expect(listener).not.toHaveBeenCalled();
 });
 
-test('reports nothing after unsubscribe', async () => {
+test('removes the native listener on unsubscribe', () => {
   unsubscribe();
-  await resolveInitialState();
-  expect(listener).not.toHaveBeenCalled();
+  expect(addNetworkStateListener.mock.results.at(-1).value.remove).toHaveBeenCalled();
 });

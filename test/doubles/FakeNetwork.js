@@ -15,14 +15,14 @@ export class FakeNetwork {
   #listeners = new Set();
   #handlersByRoute = new Map();
 
-  subscribe(listener) {
+  subscribeToReconnect(listener) {
     this.#listeners.add(listener);
     return () => this.#listeners.delete(listener);
   }
 
   setOnline(isOnline) {
     this.#isOnline = isOnline;
-    this.#listeners.forEach((listener) => listener(isOnline));
+    if (isOnline) this.#listeners.forEach((listener) => listener());
   }
 
   httpAdapter = async (config) => {
