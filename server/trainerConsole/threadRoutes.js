@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { parseMessageBody } from '@quickfire/domain';
 import { z } from 'zod';
+import { ApiError } from '../errors.js';
 import { chatQuerySchema } from '../routes/chat.js';
 import { idParamsSchema, uuidSchema } from '../schemas/fields.js';
 import { TOKEN_COOKIE_NAME } from './cookies.js';
@@ -19,8 +20,11 @@ export async function registerThreadRoutes(app) {
     return renderPage(reply, 'thread', { ...page, member, before, messageId, draft, fieldError });
   }
 
-  app.addHook('preHandler', async ({ cookies }, reply) => {
+  app.addHook('preHandler', async ({ cookies, method }, reply) => {
     const trainerEmail = await trainerAuth.findTrainerEmail(cookies[TOKEN_COOKIE_NAME] ?? '');
+    if (!trainerEmail && method === 'POST') {
+      throw new ApiError('unauthorized', `The ${TOKEN_COOKIE_NAME} cookie is missing or expired`);
+    }
     if (!trainerEmail) return reply.redirect('/trainer/sign-in', 303);
     reply.locals.trainerEmail = trainerEmail;
   });

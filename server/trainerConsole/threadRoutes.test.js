@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, it } from 'node:test';
+import { TRAINER_TOKEN_LIFETIME_MS } from '../services/trainerAuth.js';
 import { createConsoleClient } from '../test/consoleClient.js';
 import {
   postMessage,
@@ -100,6 +101,13 @@ describeApi('trainer threads', (api) => {
   it('refuses a reply with a wrong CSRF token', async () => {
     assert.equal((await submitReply(ada, { _csrf: 'wrong' })).statusCode, 403);
     assert.deepEqual(await listReplies(ada), []);
+  });
+
+  it('shows the escaped draft of a reply submitted after the token expired', async () => {
+    await openThread(ada);
+    api.nowMs += TRAINER_TOKEN_LIFETIME_MS;
+    const { body } = await submitReply(ada, { draft: '</textarea>Rest' });
+    assert.match(body, /readonly>&lt;\/textarea&gt;Rest<\/textarea>/);
   });
 
   it('refuses a reply after sign-out', async () => {
