@@ -14,9 +14,14 @@ export function usePlan() {
   return usePreloadedData('plan');
 }
 
-/** Returns the day's library workout, at the plan's work time. */
+/**
+ * Returns the day's library workout, at the plan's work time. A `workoutId` that only a later
+ * release knows resolves to a workout of the plan's goal and level.
+ */
 export function getPlanDayWorkout(plan, planDay) {
-  const workout = LIBRARY_WORKOUTS.find(({ id }) => id === planDay.workoutId);
+  const workout =
+    LIBRARY_WORKOUTS.find(({ id }) => id === planDay.workoutId) ??
+    LIBRARY_WORKOUTS.find(({ goal, level }) => goal === plan.goal && level === plan.level);
   return { ...workout, ...FEATURES.plans, workSec: plan.workSec, planDay };
 }
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { advanceSeconds, launchAsMember } from '../support/app';
 import {
@@ -19,6 +20,13 @@ test('a plan for the goal and level starts when a member subscribes', async () =
   expect(await listServerRecords(member, 'plan')).toMatchObject([
     { goal: 'weight', level: 2, startDate: CURRENT_DATE, status: 'active' },
   ]);
+});
+
+test('a day whose workout only a later release knows offers a library workout', async () => {
+  const { plans } = buildPlanInProgress(0);
+  plans[0].days[0].workoutId = randomUUID();
+  await launchAsMember({ isSubscriber: true, plans });
+  expect(screen.getByRole('button', { name: /^Day 1: \w/ })).toBeOnTheScreen();
 });
 
 test('a second easy rating in a row raises the work time, and the Plan says why', async () => {
