@@ -3,7 +3,10 @@ import { useRef } from 'react';
 import { confirmAction } from 'components/dialog';
 import { useCloseScreen } from './useCloseScreen';
 
-/** Asks before the screen closes while `hasUnsavedChanges`. Returns `closeAfterSave`, which does not. */
+/**
+ * Asks before the screen closes while `hasUnsavedChanges`. Returns `closeAfterSave`, which does not
+ * ask, and takes an optional function that navigates away.
+ */
 export function useDiscardGuard(hasUnsavedChanges, { title = 'Discard your changes?' } = {}) {
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();
@@ -16,8 +19,8 @@ export function useDiscardGuard(hasUnsavedChanges, { title = 'Discard your chang
     if (canClose) navigation.dispatch(data.action);
   });
 
-  return function closeAfterSave() {
+  return function closeAfterSave(navigateAway = closeScreen) {
     isSavedRef.current = true;
-    closeScreen();
+    navigateAway();
   };
 }

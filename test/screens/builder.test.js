@@ -32,9 +32,13 @@ describe('a new workout', () => {
     await pressButton('Build your first workout');
   });
 
-  test('needs a name and an exercise', async () => {
+  test('needs a name', async () => {
     await pressButton('Save');
     expect(screen.getByRole('alert', { name: 'Give your workout a name.' })).toBeOnTheScreen();
+  });
+
+  test('needs an exercise', async () => {
+    await pressButton('Save');
     expect(screen.getByRole('alert', { name: 'Add at least one exercise.' })).toBeOnTheScreen();
   });
 
@@ -62,6 +66,46 @@ describe('a new workout', () => {
     await pressControl('checkbox', 'Push-ups');
     await pressButton('Add 1 exercise');
     expect(listRowLabels()).toEqual(['Push-ups, 1 of 1']);
+  });
+});
+
+describe('the exercise picker', () => {
+  beforeEach(async () => {
+    await openSavedWorkout();
+    await pressButton('Add exercises');
+  });
+
+  test('filters by muscle group', async () => {
+    await pressControl('radio', 'Upper body');
+    expect(screen.getByRole('checkbox', { name: 'Push-ups' })).toBeOnTheScreen();
+    expect(screen.queryByRole('checkbox', { name: 'Jumping jacks' })).toBeNull();
+  });
+
+  test('clears both filters from its empty state', async () => {
+    await pressControl('radio', 'Upper body');
+    await enterText('Search exercises', 'kettlebell');
+    await pressButton('Show all exercises');
+    expect(screen.getByRole('checkbox', { name: 'Jumping jacks' })).toBeOnTheScreen();
+  });
+
+  test('opens the exercise of a filtered row from its thumbnail', async () => {
+    await enterText('Search exercises', 'pushup');
+    await pressButton('About Push-ups');
+    expect(screen.getByRole('heading', { name: 'Push-ups' })).toBeOnTheScreen();
+  });
+
+  test('keeps its selection when the discard is cancelled', async () => {
+    await pressControl('checkbox', 'High knees');
+    await pressButton('Close');
+    await pressButton('Keep editing');
+    expect(screen.getByRole('checkbox', { name: 'High knees' })).toBeChecked();
+  });
+
+  test('adds nothing when its selection is discarded', async () => {
+    await pressControl('checkbox', 'High knees');
+    await pressButton('Close');
+    await pressButton('Discard');
+    expect(listRowLabels()).toHaveLength(3);
   });
 });
 

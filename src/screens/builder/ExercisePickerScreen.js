@@ -7,6 +7,7 @@ import { showToast } from 'components/toast';
 import { useServices } from 'context/ServicesContext';
 import { formatCount } from 'format/quantities';
 import { useAccess } from 'hooks/membership';
+import { useDiscardGuard } from 'hooks/useDiscardGuard';
 import { ExerciseSearchList } from './ExerciseSearchList';
 import { ITEM_LIMIT_MESSAGE } from './itemLimit';
 import { PickerRow } from './PickerRow';
@@ -17,6 +18,9 @@ export function ExercisePickerScreen({ navigation, route }) {
   const { crypto } = useServices();
   const { isContentLocked, requireAccess } = useAccess();
   const [selectedIds, setSelectedIds] = useState([]);
+  const closeAfterSave = useDiscardGuard(selectedIds.length > 0, {
+    title: 'Discard your selection?',
+  });
 
   function toggleExercise(exercise) {
     if (selectedIds.includes(exercise.id)) {
@@ -33,11 +37,8 @@ export function ExercisePickerScreen({ navigation, route }) {
   }
 
   function addSelection() {
-    navigation.popTo(
-      'Builder',
-      { rows: [...rows, ...createDraftRows(selectedIds, crypto)] },
-      { merge: true },
-    );
+    const params = { rows: [...rows, ...createDraftRows(selectedIds, crypto)] };
+    closeAfterSave(() => navigation.popTo('Builder', params, { merge: true }));
   }
 
   const footer = (
