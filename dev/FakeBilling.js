@@ -1,5 +1,5 @@
 import { MS_PER_DAY, NO_ENTITLEMENT } from '@quickfire/domain';
-import { formatFakePurchaseToken } from './server/sample/records.js';
+import { formatFakePurchaseToken } from './server/fakePurchases.js';
 
 const OFFER = { productId: 'plus.monthly', price: '$9.99', period: 'month', trialDays: 7 };
 

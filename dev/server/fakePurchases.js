@@ -8,7 +8,11 @@ const purchaseSchema = z.object({
   inTrial: z.boolean(),
 });
 
-/** Accepts FakeBilling's `purchaseToken`: TOKEN_PREFIX followed by the purchase as JSON. */
+export function formatFakePurchaseToken(purchase) {
+  return TOKEN_PREFIX + JSON.stringify(purchase);
+}
+
+/** Returns the purchase in a token of formatFakePurchaseToken, or null for any other token. */
 export async function verifyFakePurchase({ purchaseToken }) {
   if (!purchaseToken.startsWith(TOKEN_PREFIX)) return null;
   try {

@@ -1,4 +1,4 @@
-import { fetchSignInCode } from '../../test/e2e/support/signIn.js';
+import { fetchSignInCode } from '../../dev/server/sample/members.js';
 
 export async function captureSignIn({ apiUrl, openPhone, saveScreenshot }) {
   const email = 'maya@example.com';

@@ -1,10 +1,11 @@
 // Each `member` is a result of TestApi's signIn.
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
+import { formatFakePurchaseToken } from '../../dev/server/fakePurchases.js';
 import { createChange } from './syncChanges.js';
 
 export function createPurchaseToken(expiresAt) {
-  return `fake:${JSON.stringify({ productId: 'monthly', expiresAt, inTrial: true })}`;
+  return formatFakePurchaseToken({ productId: 'monthly', expiresAt, inTrial: true });
 }
 
 export function purchaseMembership(member, expiresAt = '2027-01-13T15:00:00.000Z') {

@@ -41,7 +41,7 @@ export async function requestSignInCode(email) {
 
 export async function signInWithEmail(email) {
   await requestSignInCode(email);
-  await enterText('6-digit code', await fetchSignInCode(email));
+  await enterText('6-digit code', await fetchSignInCode(process.env.TEST_API_URL, email));
 }
 
 export async function openProfileRow(name) {

@@ -1,12 +1,12 @@
-import { randomBytes } from 'node:crypto';
-import { createMember } from '../../dev/server/sample/members';
+import { createMember, createUsername } from '../../dev/server/sample/members';
 
-export { createFriendship, requestFriendship } from '../../dev/server/sample/members';
-
-/** All tests share one server, so each username gets a random suffix. */
-export function createUsername() {
-  return `member_${randomBytes(5).toString('hex')}`;
-}
+export {
+  createFriendship,
+  createUsername,
+  fetchSignInCode,
+  listServerRecords,
+  requestFriendship,
+} from '../../dev/server/sample/members';
 
 /**
  * Creates an onboarded member on the test server. `options` are those of createMember. For an
@@ -24,11 +24,6 @@ export async function createTestMember({
   return { ...member, id: member.credentials.user.id, email: `${username}@example.com` };
 }
 
-export async function listServerRecords(member, type) {
-  const { changes } = await member.sendRequest('GET', '/sync');
-  return changes.filter((change) => change.type === type).map(({ id, data }) => ({ ...data, id }));
-}
-
 export async function listServerMessageBodies(member) {
   const { messages } = await member.sendRequest('GET', '/chat');
   return messages.map(({ body }) => body);
@@ -42,9 +37,4 @@ export async function postTrainerReplies(member, bodies) {
 
 export function revokeToken(member) {
   return member.sendRequest('POST', '/auth/logout', {});
-}
-
-export async function fetchSignInCode(email) {
-  const response = await fetch(`${process.env.TEST_API_URL}/dev/code?email=${email}`);
-  return (await response.json()).code;
 }

@@ -1,7 +1,8 @@
-// Creates members through a dev server's HTTP API.
-import { randomUUID } from 'node:crypto';
+// Creates and reads members through a dev server's HTTP API.
+import { randomBytes, randomUUID } from 'node:crypto';
 import { MAX_SYNC_BATCH_SIZE, MS_PER_DAY } from '@quickfire/domain';
-import { buildProfile, formatFakePurchaseToken } from './records.js';
+import { formatFakePurchaseToken } from '../fakePurchases.js';
+import { buildProfile } from './records.js';
 
 const MEMBERSHIP_DAY_COUNT = 35;
 
@@ -17,6 +18,11 @@ async function sendJson({ apiUrl, token }, method, path, body) {
   const text = await response.text();
   if (!response.ok) throw new Error(`${method} ${path} returned ${response.status}: ${text}`);
   return text && JSON.parse(text);
+}
+
+/** Tests share a server, so each username gets a random suffix. */
+export function createUsername() {
+  return `member_${randomBytes(5).toString('hex')}`;
 }
 
 /** Returns an onboarded member: `{ credentials, username, sendRequest, pushRecords }`. */
@@ -69,4 +75,14 @@ export function requestFriendship(requester, { username }) {
 export async function createFriendship(requester, addressee) {
   const { id } = await requestFriendship(requester, addressee);
   await addressee.sendRequest('PATCH', `/friends/requests/${id}`, { status: 'accepted' });
+}
+
+export async function listServerRecords(member, type) {
+  const { changes } = await member.sendRequest('GET', '/sync');
+  return changes.filter((change) => change.type === type).map(({ id, data }) => ({ ...data, id }));
+}
+
+export async function fetchSignInCode(apiUrl, email) {
+  const response = await fetch(`${apiUrl}/dev/code?${new URLSearchParams({ email })}`);
+  return (await response.json()).code;
 }

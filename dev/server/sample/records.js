@@ -2,10 +2,6 @@
 import { addDays } from '@quickfire/domain';
 import { LIBRARY_WORKOUTS } from '../../../src/catalog/workouts/index.js';
 
-export function formatFakePurchaseToken(purchase) {
-  return `fake:${JSON.stringify(purchase)}`;
-}
-
 export function buildProfile(overrides) {
   return {
     goal: 'strength',

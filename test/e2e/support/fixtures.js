@@ -1,20 +1,14 @@
-import { randomBytes } from 'node:crypto';
 import { test as baseTest, expect } from '@playwright/test';
-import { createMember } from '../../../dev/server/sample/members.js';
+import {
+  createMember,
+  createUsername,
+  listServerRecords,
+} from '../../../dev/server/sample/members.js';
 import { createTestDatabase } from '../../../server/test/testDatabase.js';
 import { Phone } from './Phone.js';
 import { startPreviewServers } from './servers.js';
 
-export { expect };
-
-export function createUsername() {
-  return `user_${randomBytes(5).toString('hex')}`;
-}
-
-export async function listServerRecords(member, type) {
-  const { changes } = await member.sendRequest('GET', '/sync');
-  return changes.filter((change) => change.type === type).map(({ data }) => data);
-}
+export { createUsername, expect, listServerRecords };
 
 export const test = baseTest.extend({
   // Each worker has its own server, on its own PostgreSQL database.

@@ -1,7 +1,4 @@
-export async function fetchSignInCode(apiUrl, email) {
-  const response = await fetch(`${apiUrl}/dev/code?${new URLSearchParams({ email })}`);
-  return (await response.json()).code;
-}
+import { fetchSignInCode } from '../../../dev/server/sample/members.js';
 
 export async function signInByEmail(phone, email) {
   await phone.fillField('Your e-mail', email);

@@ -1,4 +1,4 @@
-import { fetchSignInCode } from './signIn.js';
+import { fetchSignInCode } from '../../../dev/server/sample/members.js';
 
 const TRAINER_EMAIL = 'trainer@example.com';
 
