@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { format, resolveConfig } from 'prettier';
 import sharp from 'sharp';
 import { MOTIONS } from '../../src/exerciseAnimation/poses/index.js';
-import { compileExercise } from '../../src/exerciseAnimation/rig/compile.js';
+import { compileMotion } from '../../src/exerciseAnimation/rig/compile.js';
 import { formatFrameSvg } from './svg.js';
 
 const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../assets/exercises', import.meta.url));
@@ -29,6 +29,6 @@ async function writeIndexModule() {
 
 await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
 await mkdir(OUTPUT_DIRECTORY);
-await Promise.all(MOTIONS.map(compileExercise).map(writeThumbnail));
+await Promise.all(MOTIONS.map(compileMotion).map(writeThumbnail));
 await writeIndexModule();
 console.log(`Rendered ${MOTIONS.length} thumbnails`);

@@ -8,7 +8,7 @@ import { parseArgs } from 'node:util';
 import sharp from 'sharp';
 import { checkAnimation } from '../../src/exerciseAnimation/checks/checkAnimation.js';
 import { findDuplicates } from '../../src/exerciseAnimation/checks/duplicates.js';
-import { compileExercise } from '../../src/exerciseAnimation/rig/compile.js';
+import { compileMotion } from '../../src/exerciseAnimation/rig/compile.js';
 import { SVG_NAMESPACE, formatFrameSvg } from './svg.js';
 
 const FRAME_COUNT = 8;
@@ -63,7 +63,7 @@ const selectedIds = values.ids?.split(',');
 const animations = Object.values(await import(pathToFileURL(positionals[0])))
   .flat()
   .filter((motion) => motion.keyframes && (!selectedIds || selectedIds.includes(motion.id)))
-  .map(compileExercise);
+  .map(compileMotion);
 
 await writeFrameSheet(animations.slice(0, MAX_ROW_COUNT), values.output);
 const failureMessages = listFailureMessages(animations);

@@ -3,7 +3,7 @@ import { DARK_PALETTE, LIGHT_PALETTE } from './drawing/palette.js';
 import { buildScenePaths } from './drawing/scene.js';
 import { computeViewBox, formatViewBox } from './drawing/viewBox.js';
 import { MOTIONS } from './poses/index.js';
-import { compileExercise } from './rig/compile.js';
+import { compileMotion } from './rig/compile.js';
 import { sampleFrames } from './rig/sampleFrames.js';
 
 export const FRAME_DURATION_MS = 1000 / 24;
@@ -11,7 +11,7 @@ const BOUNDS_SAMPLES_PER_SEGMENT = 4;
 
 /** Returns the SVG data of one exercise's loop. Each frame is built on first use, then cached. */
 export function createFigureAnimation({ imageKey, colorScheme }) {
-  const animation = compileExercise(MOTIONS.find(({ id }) => id === imageKey));
+  const animation = compileMotion(MOTIONS.find(({ id }) => id === imageKey));
   const palette = colorScheme === 'dark' ? DARK_PALETTE : LIGHT_PALETTE;
   const skeletons = sampleFrames(animation, BOUNDS_SAMPLES_PER_SEGMENT).map(
     ({ skeleton }) => skeleton,

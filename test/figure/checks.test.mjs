@@ -6,11 +6,11 @@ import { FRAME_CHECKS } from '../../src/exerciseAnimation/checks/frameChecks.js'
 import { pitchBasis } from '../../src/exerciseAnimation/math/basis.js';
 import { STANDING_POSE } from '../../src/exerciseAnimation/poses/basePoses.js';
 import { MOTIONS } from '../../src/exerciseAnimation/poses/index.js';
-import { compileExercise } from '../../src/exerciseAnimation/rig/compile.js';
+import { compileMotion } from '../../src/exerciseAnimation/rig/compile.js';
 import { sampleSkeleton } from '../../src/exerciseAnimation/rig/sample.js';
 
-function compileStandingExercise(keyframe, wallX) {
-  return compileExercise({
+function compileStandingMotion(keyframe, wallX) {
+  return compileMotion({
     id: 'fixture',
     wallX,
     basePose: STANDING_POSE,
@@ -30,30 +30,27 @@ const INVALID_CASES = [
 
 for (const { expectedCheckName, keyframe, wallX } of INVALID_CASES) {
   test(`checkAnimation reports ${expectedCheckName}`, () => {
-    const failures = checkAnimation(compileStandingExercise(keyframe, wallX));
+    const failures = checkAnimation(compileStandingMotion(keyframe, wallX));
     assert.ok(failures.some(({ checkName }) => checkName === expectedCheckName));
   });
 }
 
 test('checkAnimation reports NaN from a pelvisPosition with a missing coordinate', () => {
   assert.ok(
-    checkAnimation(compileStandingExercise({ pelvisPosition: [0, 90] })).some(({ value }) =>
+    checkAnimation(compileStandingMotion({ pelvisPosition: [0, 90] })).some(({ value }) =>
       Number.isNaN(value),
     ),
   );
 });
 
-test('boneLengthError and hyperextension fail on a corrupted skeleton', () => {
-  const skeleton = sampleSkeleton(compileStandingExercise({}), 0);
-  const [leg] = skeleton.limbs;
-  leg.lowerBone = { position: [0, 30, 0], basis: pitchBasis(leg.upperBone.basis, -20) };
-  for (const checkName of ['boneLengthError', 'hyperextension']) {
-    assert.ok(
-      FRAME_CHECKS[checkName](skeleton).some(({ value, limit }) => value > limit),
-      checkName,
-    );
-  }
-});
+for (const checkName of ['boneLengthError', 'hyperextension']) {
+  test(`${checkName} fails on a corrupted skeleton`, () => {
+    const skeleton = sampleSkeleton(compileStandingMotion({}), 0);
+    const [leg] = skeleton.limbs;
+    leg.lowerBone = { position: [0, 30, 0], basis: pitchBasis(leg.upperBone.basis, -20) };
+    assert.ok(FRAME_CHECKS[checkName](skeleton).some(({ value, limit }) => value > limit));
+  });
+}
 
 test('findDuplicates ignores camera, durationSec, isMirrored and phase offset', () => {
   const originalMotion = MOTIONS.find(({ id }) => id === 'donkey-kick');
@@ -61,5 +58,5 @@ test('findDuplicates ignores camera, durationSec, isMirrored and phase offset', 
     .map((keyframe) => ({ ...keyframe, isMirrored: true, durationSec: 2 }))
     .reverse();
   const duplicateMotion = { ...originalMotion, id: 'duplicate', camera: { yaw: 60 }, keyframes };
-  assert.equal(findDuplicates([originalMotion, duplicateMotion].map(compileExercise)).length, 1);
+  assert.equal(findDuplicates([originalMotion, duplicateMotion].map(compileMotion)).length, 1);
 });

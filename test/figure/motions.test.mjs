@@ -9,13 +9,13 @@ import { transformPoint } from '../../src/exerciseAnimation/math/basis.js';
 import { EPSILON } from '../../src/exerciseAnimation/math/scalar.js';
 import { measureDistance } from '../../src/exerciseAnimation/math/vector.js';
 import { MOTIONS } from '../../src/exerciseAnimation/poses/index.js';
-import { compileExercise } from '../../src/exerciseAnimation/rig/compile.js';
+import { compileMotion } from '../../src/exerciseAnimation/rig/compile.js';
 import { LIMBS } from '../../src/exerciseAnimation/rig/proportions.js';
 import { sampleFrames } from '../../src/exerciseAnimation/rig/sampleFrames.js';
 
 const EXPECTED_PATH_COUNT = 19;
 const SAMPLES_PER_SEGMENT = 12;
-const animations = MOTIONS.map(compileExercise);
+const animations = MOTIONS.map(compileMotion);
 
 test(`every frame has ${EXPECTED_PATH_COUNT} paths with finite coordinates`, () => {
   for (const animation of animations) {
