@@ -70,7 +70,12 @@ describeApi('friend requests', (api) => {
     assert.equal((await api.storage.dumpTables()).friendships.length, 1);
   });
 
-  it('refuses a declined requester, who cannot delete the declined row', async () => {
+  it('refuses a declined requester', async () => {
+    await createFriendship(ada, bob, 'declined');
+    assertError(await requestFriendship(ada, bob), 409, 'request_declined');
+  });
+
+  it('does not let a declined requester delete the declined row', async () => {
     const id = await createFriendship(ada, bob, 'declined');
     await ada.request(`DELETE /friends/requests/${id}`);
     await ada.request(`DELETE /friends/${bob.id}`);
@@ -103,17 +108,6 @@ describeApi('friend requests', (api) => {
     const route = `DELETE /friends/requests/${(await requestFriendship(ada, bob)).body.id}`;
     assertError(await bob.request(route), 404, 'not_found');
     assertError(await cleo.request(route), 404, 'not_found');
-  });
-
-  it('ends a friendship for both users when one removes it', async () => {
-    await createFriendship(ada, bob);
-    await bob.request(`DELETE /friends/${ada.id}`);
-    assert.deepEqual(await listFriends(ada), []);
-  });
-
-  it('does not let a third user remove a friendship', async () => {
-    await createFriendship(ada, bob);
-    assertError(await cleo.request(`DELETE /friends/${ada.id}`), 404, 'not_found');
   });
 
   it('accepts one of ten parallel requests from a user with 499 friends', async () => {

@@ -3,10 +3,30 @@ import { beforeEach, it } from 'node:test';
 import { MS_PER_DAY } from '@quickfire/domain';
 import { computeSha256 } from '../crypto.js';
 import { assertError, assertNotStored, countParallelStatuses } from '../test/assertions.js';
+import { createFriendship } from '../test/memberActions.js';
 import { describeApi } from '../test/testApi.js';
 
 const PHONE_HASH = computeSha256('+447400123456');
 const FULL_BATCH = Array.from({ length: 2000 }, (_, index) => computeSha256(String(index)));
+
+describeApi('friend removal', (api) => {
+  let ada, bob;
+  beforeEach(async () => {
+    ada = await api.signIn('ada@example.com');
+    bob = await api.signIn('bob@example.com');
+    await createFriendship(ada, bob);
+  });
+
+  it('ends the friendship for the other user too', async () => {
+    await bob.request(`DELETE /friends/${ada.id}`);
+    assert.deepEqual((await ada.request('GET /friends')).body.friends, []);
+  });
+
+  it('refuses a third user', async () => {
+    const cleo = await api.signIn('cleo@example.com');
+    assertError(await cleo.request(`DELETE /friends/${ada.id}`), 404, 'not_found');
+  });
+});
 
 describeApi('contacts match', (api) => {
   let ada, bob;
@@ -54,7 +74,7 @@ describeApi('contacts match', (api) => {
     assert.deepEqual(statusCounts, { 200: 10, 429: 2 });
   });
 
-  it('lifts the daily limit after 24 hours', async () => {
+  it('resets the daily limit after 24 hours', async () => {
     await countParallelStatuses(10, () => matchHashes(FULL_BATCH));
     api.nowMs += MS_PER_DAY;
     assert.equal((await matchHashes([PHONE_HASH])).status, 200);

@@ -68,7 +68,7 @@ test('a subscriber who finishes a plan on two phones is offered a new one', asyn
   await expect(firstPhone.getControl('Start day 1')).toBeVisible();
 });
 
-test('the plan waits when the membership expires while the app is open', async ({
+test('the plan is paused when the membership expires while the app is open', async ({
   addMember,
   openPhone,
 }) => {

@@ -25,11 +25,16 @@ beforeEach(async () => {
   ({ member, services } = await launchAsMember());
 });
 
-test('a 401 signs out, and a queued session syncs at the next sign-in', async () => {
-  await completeChallengeOffline();
+test('a 401 signs the member out', async () => {
   await revokeToken(member);
   await setOnline(true);
   expect(screen.getByText(/^You’ve been signed out/)).toBeOnTheScreen();
+});
+
+test('a session queued before a 401 syncs at the next sign-in', async () => {
+  await completeChallengeOffline();
+  await revokeToken(member);
+  await setOnline(true);
 
   await signInWithEmail(member.email);
 

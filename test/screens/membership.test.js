@@ -79,7 +79,7 @@ describe('after expiry', () => {
     expect(screen.getByRole('button', { name: 'Subscribe' })).toBeOnTheScreen();
   });
 
-  test('the plan waits at its next day', async () => {
+  test('the plan keeps its next day', async () => {
     await launchAsFormerSubscriber(buildPlanInProgress(3));
     await pressButton('Pick up at day 4 with Plus.');
     await pressButton('Subscribe');

@@ -22,11 +22,10 @@ const createEmail = () => `${createUsername()}@example.com`;
 describe('with an e-mail code', () => {
   beforeEach(() => launchApp());
 
-  test('accepts an address with capitals and spaces, and a code pasted with a space', async () => {
+  test('accepts an address with capitals and spaces', async () => {
     const { email } = await createTestMember({ sessions: [buildSessionRecord()] });
     await requestSignInCode(` ${email.toUpperCase()} `);
-    const code = await fetchSignInCode(email);
-    await enterText('6-digit code', `${code.slice(0, 3)} ${code.slice(3)}`);
+    await enterText('6-digit code', await fetchSignInCode(process.env.TEST_API_URL, email));
     expect(screen.getByLabelText('Streak: 1')).toBeOnTheScreen();
   });
 
@@ -42,15 +41,31 @@ describe('with an e-mail code', () => {
     expect(screen.getByLabelText('Your e-mail')).toHaveDisplayValue('name@example.com');
   });
 
-  test('refuses a wrong code, and accepts the right one pasted after it', async () => {
-    const email = createEmail();
-    await requestSignInCode(email);
-    const code = await fetchSignInCode(email);
-    const wrongCode = code === '000000' ? '111111' : '000000';
-    await enterText('6-digit code', wrongCode);
-    expect(screen.getByRole('alert')).toHaveTextContent(/^That code is wrong/);
-    await enterText('6-digit code', wrongCode + code);
-    expect(screen.getByRole('heading', { name: 'What’s your goal?' })).toBeOnTheScreen();
+  describe('the code field', () => {
+    let code, wrongCode;
+
+    beforeEach(async () => {
+      const email = createEmail();
+      await requestSignInCode(email);
+      code = await fetchSignInCode(process.env.TEST_API_URL, email);
+      wrongCode = code === '000000' ? '111111' : '000000';
+    });
+
+    test('accepts a code pasted with a space', async () => {
+      await enterText('6-digit code', `${code.slice(0, 3)} ${code.slice(3)}`);
+      expect(screen.getByRole('heading', { name: 'What’s your goal?' })).toBeOnTheScreen();
+    });
+
+    test('refuses a wrong code', async () => {
+      await enterText('6-digit code', wrongCode);
+      expect(screen.getByRole('alert')).toHaveTextContent(/^That code is wrong/);
+    });
+
+    test('accepts the code pasted after a wrong one', async () => {
+      await enterText('6-digit code', wrongCode);
+      await enterText('6-digit code', wrongCode + code);
+      expect(screen.getByRole('heading', { name: 'What’s your goal?' })).toBeOnTheScreen();
+    });
   });
 });
 
