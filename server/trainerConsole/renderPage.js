@@ -1,5 +1,4 @@
-const GOAL_LABELS = { fit: 'Get fit', weight: 'Lose weight', strength: 'Get strong' };
-const LEVEL_LABELS = { 1: 'Beginner', 2: 'Intermediate', 3: 'Advanced' };
+import { GOAL_LABELS, LEVEL_LABELS } from '@quickfire/domain';
 
 const timeFormat = new Intl.DateTimeFormat('en-GB', {
   dateStyle: 'medium',

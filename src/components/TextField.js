@@ -10,13 +10,7 @@ import { Text } from './Text';
 export function FieldError({ message, isCentered }) {
   useAnnouncement(message);
   return (
-    <Text
-      role="alert"
-
-      variant="caption"
-      color="negativeForeground"
-      isCentered={isCentered}
-    >
+    <Text role="alert" variant="caption" color="negativeForeground" isCentered={isCentered}>
       {message}
     </Text>
   );

@@ -99,7 +99,6 @@ function DialogSheet({ title, message, actions, cancelLabel }) {
 /** Draws the open dialog over `children`. It is no Modal, which iOS cannot chain to a picker. */
 export function DialogHost({ children }) {
   const dialog = useDialogStore((state) => state.dialog);
-  useEffect(() => () => closeDialog(), []);
   return (
     <>
       {/* A collapsable view would be flattened, and re-parent every screen when aria-hidden changes. */}

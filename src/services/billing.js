@@ -1,3 +1,5 @@
+import { NO_ENTITLEMENT } from '@quickfire/domain';
+
 /**
  * The Billing interface. All methods are async.
  *
@@ -15,11 +17,6 @@ export function createBilling() {
     getOffer: async () => null,
     purchase: async () => ({ status: 'failed' }),
     restore: async () => ({ status: 'none' }),
-    getEntitlement: async () => ({
-      active: false,
-      productId: null,
-      expiresAt: null,
-      inTrial: false,
-    }),
+    getEntitlement: async () => NO_ENTITLEMENT,
   };
 }

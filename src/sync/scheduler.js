@@ -1,7 +1,8 @@
+import { MS_PER_MINUTE } from '@quickfire/domain';
 import { Mutex } from 'async-mutex';
 
 const FIRST_RETRY_DELAY_MS = 2000;
-const MAX_RETRY_DELAY_MS = 5 * 60 * 1000;
+const MAX_RETRY_DELAY_MS = 5 * MS_PER_MINUTE;
 
 /** Runs `task` one run at a time, and retries a failed run with exponential backoff. */
 export function createScheduler(task) {

@@ -1,7 +1,8 @@
+import { LEVEL_LABELS } from '@quickfire/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { findExercise } from 'catalog/exercises';
-import { LEVEL_DETAILS, MUSCLE_GROUP_LABELS } from 'catalog/labels';
+import { MUSCLE_GROUP_LABELS } from 'catalog/labels';
 import { Card } from 'components/Card';
 import { ExerciseFigure } from 'components/exercise/ExerciseFigure';
 import { ExerciseSteps } from 'components/exercise/ExerciseSteps';
@@ -21,7 +22,7 @@ export function ExerciseScreen({ route }) {
           <ExerciseFigure exercise={exercise} isPaused={!isFocused} style={styles.figure} />
           <Row gap={8} style={styles.tags}>
             <Tag tone="primary" label={MUSCLE_GROUP_LABELS[exercise.muscleGroup]} />
-            <Tag tone="muted" label={LEVEL_DETAILS[exercise.difficulty].label} />
+            <Tag tone="muted" label={LEVEL_LABELS[exercise.difficulty]} />
             {!exercise.hasJumps && <Tag tone="muted" label="No jumps" />}
             {exercise.sideSwitch && <Tag tone="muted" label="Switches sides" />}
             {exercise.needsWall && <Tag tone="muted" label="Needs a wall" />}

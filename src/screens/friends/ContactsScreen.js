@@ -17,7 +17,7 @@ import { usePermission } from 'hooks/usePermission';
 import { matchContacts } from 'sync/contacts';
 import { ContactMatches } from './ContactMatches';
 
-const DAILY_LIMIT_MESSAGE = `We can check up to ${MAX_DAILY_MATCH_HASH_COUNT / 1000},000 numbers and addresses a day.`;
+const DAILY_LIMIT_MESSAGE = `We can check up to ${MAX_DAILY_MATCH_HASH_COUNT.toLocaleString('en-US')} numbers and addresses a day.`;
 
 function ContactSearch() {
   const services = useServices();

@@ -11,7 +11,7 @@ import { useAuth } from 'context/AuthContext';
 import { useAction } from 'hooks/useAction';
 import { useCompleteDeviceSetup } from 'hooks/useCompleteDeviceSetup';
 
-/** Holds a returning member on a new phone until their history has arrived. */
+/** Shown to a returning member on a new phone until the first sync completes. */
 export function FirstSyncScreen() {
   const { schedulers } = useAccount();
   const [signOut] = useAction(useAuth().signOut);

@@ -1,5 +1,5 @@
+import { GOAL_LABELS, LEVEL_LABELS } from '@quickfire/domain';
 import { StyleSheet } from 'react-native';
-import { GOAL_DETAILS, LEVEL_DETAILS } from 'catalog/labels';
 import { Button } from 'components/Button';
 import { Card } from 'components/Card';
 import { ConcentricDiscs, Gradient } from 'components/Gradient';
@@ -28,10 +28,10 @@ function PlanHero({ plan: { goal, level, days, doneCount } }) {
     <Gradient accessible name="primary" style={styles.hero}>
       <Column isFlexible>
         <Text variant="overline" color="onFillMuted">
-          {days.length} days · {LEVEL_DETAILS[level].label}
+          {days.length} days · {LEVEL_LABELS[level]}
         </Text>
         <Text variant="titleLarge" color="onFill">
-          {GOAL_DETAILS[goal].label}
+          {GOAL_LABELS[goal]}
         </Text>
         <Text variant="bodySmall" color="onFillMuted">
           {remainingCount > 0

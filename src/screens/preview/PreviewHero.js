@@ -1,5 +1,4 @@
-import { CHALLENGE_WORKOUT_ID, calculateCalories } from '@quickfire/domain';
-import { LEVEL_DETAILS } from 'catalog/labels';
+import { CHALLENGE_WORKOUT_ID, LEVEL_LABELS, calculateCalories } from '@quickfire/domain';
 import { ExerciseDisc } from 'components/exercise/ExerciseThumbnail';
 import { ConcentricDiscs } from 'components/Gradient';
 import { BackButton } from 'components/headers';
@@ -14,7 +13,7 @@ import { RADII, createStyleHook } from 'theme';
 function getOverline({ id, planDay, level }) {
   if (id === CHALLENGE_WORKOUT_ID) return 'Daily challenge';
   if (planDay) return `Your plan · Day ${planDay.dayIndex}`;
-  return level ? LEVEL_DETAILS[level].label : 'My workout';
+  return level ? LEVEL_LABELS[level] : 'My workout';
 }
 
 export function PreviewHero({ workout }) {

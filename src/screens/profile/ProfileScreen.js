@@ -1,5 +1,5 @@
+import { GOAL_LABELS, LEVEL_LABELS } from '@quickfire/domain';
 import Constants from 'expo-constants';
-import { GOAL_DETAILS, LEVEL_DETAILS } from 'catalog/labels';
 import { SectionHeader, TabHeader } from 'components/headers';
 import { InstructorPortrait } from 'components/InstructorPortrait';
 import { ListCard } from 'components/ListCard';
@@ -40,13 +40,13 @@ export function ProfileScreen({ navigation }) {
           <ListRow
             icon="flag"
             label="Goal"
-            value={GOAL_DETAILS[goal].label}
+            value={GOAL_LABELS[goal]}
             onPress={() => navigation.navigate('Goal')}
           />
           <ListRow
             icon="speedometer"
             label="Level"
-            value={LEVEL_DETAILS[level].label}
+            value={LEVEL_LABELS[level]}
             onPress={() => navigation.navigate('Level')}
           />
           <ListRow

@@ -1,6 +1,7 @@
+import { LEVEL_LABELS } from '@quickfire/domain';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { LEVEL_DETAILS, MUSCLE_GROUP_LABELS } from 'catalog/labels';
+import { MUSCLE_GROUP_LABELS } from 'catalog/labels';
 import { Card } from 'components/Card';
 import { ExerciseThumbnail } from 'components/exercise/ExerciseThumbnail';
 import { LockIcon } from 'components/IconCircle';
@@ -16,7 +17,7 @@ export function LibraryCard({ workout }) {
   const { isContentLocked, requireAccess } = useAccess();
   const { id: workoutId, name, focus, level, coverExercise, durationSec } = workout;
   const isLocked = isContentLocked(workout);
-  const levelLabel = LEVEL_DETAILS[level].label;
+  const levelLabel = LEVEL_LABELS[level];
   const detail = `${MUSCLE_GROUP_LABELS[focus]} · ${formatMinutes(durationSec)}`;
   return (
     <Card
