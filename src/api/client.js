@@ -3,7 +3,7 @@ import { create as createAxiosInstance } from 'axios';
 const REQUEST_TIMEOUT_MS = 15000;
 
 /** `code` is the server's error code, or 'offline' or 'timeout' when no response arrived. */
-export class ApiError extends Error {
+class ApiError extends Error {
   constructor(code, message) {
     super(message);
     this.name = 'ApiError';
