@@ -30,7 +30,7 @@ export function ListRow({
         </Text>
         {children}
         {value && (
-          <Text variant="bodySmall" color="onSurfaceMuted">
+          <Text variant="bodySmall" color="onSurfaceMuted" style={styles.value}>
             {value}
           </Text>
         )}
@@ -57,5 +57,6 @@ const styles = StyleSheet.create({
     marginLeft: 12,
   },
   label: { flexGrow: 1 },
+  value: { flexShrink: 1 },
   chevron: { marginLeft: 6 },
 });

@@ -7,7 +7,7 @@ import { Statistics } from 'components/Statistics';
 import { Text } from 'components/Text';
 import { formatDuration, pluralizeNoun } from 'format/quantities';
 import { useProfile } from 'hooks/profile';
-import { useIsNarrowScreen } from 'hooks/screenSize';
+import { useCanFitCoverImage, useIsNarrowScreen } from 'hooks/screenSize';
 import { RADII, createStyleHook } from 'theme';
 
 function getOverline({ id, planDay, level }) {
@@ -19,6 +19,7 @@ function getOverline({ id, planDay, level }) {
 export function PreviewHero({ workout }) {
   const styles = useStyles();
   const isNarrow = useIsNarrowScreen();
+  const hasCoverImage = useCanFitCoverImage();
   const { weightKg } = useProfile();
   const { name, exercises, coverExercise, workSec, restSec, durationSec } = workout;
   const kcal = calculateCalories({
@@ -44,9 +45,11 @@ export function PreviewHero({ workout }) {
             </Text>
           </Column>
         </Column>
-        <ConcentricDiscs sizes={[180, 250]}>
-          <ExerciseDisc exercise={coverExercise} size={isNarrow ? 104 : 132} />
-        </ConcentricDiscs>
+        {hasCoverImage && (
+          <ConcentricDiscs sizes={[180, 250]}>
+            <ExerciseDisc exercise={coverExercise} size={isNarrow ? 104 : 132} />
+          </ConcentricDiscs>
+        )}
       </Row>
       <Statistics
         isOnGradient

@@ -11,6 +11,7 @@ import { showToast } from 'components/toast';
 import { Touchable } from 'components/Touchable';
 import { formatCount, formatMinutes } from 'format/quantities';
 import { useAccess } from 'hooks/membership';
+import { useCanFitCoverImage } from 'hooks/screenSize';
 import { useAction } from 'hooks/useAction';
 import { useWorkoutActions } from 'hooks/workouts';
 
@@ -22,6 +23,7 @@ const MENU_ACTIONS = [
 export function CustomWorkoutRow({ workout }) {
   const navigation = useNavigation();
   const { deleteWorkout } = useWorkoutActions();
+  const hasCoverImage = useCanFitCoverImage();
   const isLocked = useAccess().isContentLocked(workout);
   const { id: workoutId, name, exercises, coverExercise, durationSec } = workout;
   const detail = `${formatCount(exercises.length, 'exercise')} · ${formatMinutes(durationSec)}`;
@@ -52,8 +54,8 @@ export function CustomWorkoutRow({ workout }) {
       >
         <Row>
           <Column>
-            <ExerciseThumbnail exercise={coverExercise} size={64} />
-            {isLocked && <LockIcon size={24} style={styles.lock} />}
+            {hasCoverImage && <ExerciseThumbnail exercise={coverExercise} size={64} />}
+            {isLocked && <LockIcon size={24} style={hasCoverImage && styles.lock} />}
           </Column>
           <Column isFlexible>
             <Text variant="bodyStrong">{name}</Text>
