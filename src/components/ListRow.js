@@ -57,6 +57,6 @@ const styles = StyleSheet.create({
     marginLeft: 12,
   },
   label: { flexGrow: 1 },
-  value: { flexShrink: 1 },
+  value: { maxWidth: '100%' },
   chevron: { marginLeft: 6 },
 });

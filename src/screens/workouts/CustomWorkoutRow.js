@@ -52,7 +52,7 @@ export function CustomWorkoutRow({ workout }) {
         onPress={() => navigation.navigate('Preview', { workoutId })}
         style={styles.summary}
       >
-        <Row>
+        <Row gap={hasCoverImage ? 12 : 4}>
           <Column>
             {hasCoverImage && <ExerciseThumbnail exercise={coverExercise} size={64} />}
             {isLocked && <LockIcon size={24} style={hasCoverImage && styles.lock} />}
