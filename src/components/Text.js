@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
-import { useTheme } from 'theme';
+import { createStyleHook, useTheme } from 'theme';
 import { TEXT_STYLES, getTextScale } from 'theme/typography';
 
 /** `variant` is a key of TEXT_STYLES, and `color` a colour token. `maxScale` caps large text. */
@@ -11,24 +11,23 @@ export function Text({
   style,
   ...props
 }) {
-  const { colors, fontScale } = useTheme();
-  const { fontSize, lineHeight, ...textStyle } = {
-    ...TEXT_STYLES[variant],
-    ...StyleSheet.flatten(style),
-  };
+  const { fontScale } = useTheme();
+  const colorStyles = useColorStyles();
+  const { fontSize, lineHeight } = StyleSheet.flatten([TEXT_STYLES[variant], style]);
   // Android's maxFontSizeMultiplier leaves the line height uncapped, so both are scaled here.
   const scale = getTextScale({ fontSize, fontScale, maxScale });
   return (
     <NativeText
       allowFontScaling={false}
-      style={{
-        color: colors[color],
-        textAlign: isCentered ? 'center' : undefined,
-        ...textStyle,
-        fontSize: fontSize * scale,
+      style={[
+        TEXT_STYLES[variant],
+        colorStyles[color],
+        isCentered && styles.centered,
+        style,
+        scale !== 1 && { fontSize: fontSize * scale, lineHeight: lineHeight * scale },
         // iOS cannot shrink a fixed line height, and reduces the font to its minimum trying to.
-        lineHeight: props.adjustsFontSizeToFit ? undefined : lineHeight * scale,
-      }}
+        props.adjustsFontSizeToFit && { lineHeight: null },
+      ]}
       {...props}
     />
   );
@@ -38,3 +37,9 @@ export function Text({
 export function CompactText(props) {
   return <Text maxScale={1.2} numberOfLines={1} {...props} />;
 }
+
+const styles = StyleSheet.create({ centered: { textAlign: 'center' } });
+
+const useColorStyles = createStyleHook(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([token, color]) => [token, { color }])),
+);

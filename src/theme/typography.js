@@ -3,6 +3,7 @@ import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
+import { StyleSheet } from 'react-native';
 
 export const FONT_ASSETS = {
   Inter400: Inter_400Regular,
@@ -19,7 +20,7 @@ function createTextStyle(fontSize, lineHeight, weight, overrides) {
 
 const TABULAR_DIGITS = { fontVariant: ['tabular-nums'], letterSpacing: 0 };
 
-export const TEXT_STYLES = {
+export const TEXT_STYLES = StyleSheet.create({
   // A line height below Inter's own 1.21 clips the top of the digits on iOS.
   countdown: createTextStyle(192, 232, 800, TABULAR_DIGITS),
   countdownCompact: createTextStyle(56, 64, 800, TABULAR_DIGITS),
@@ -39,7 +40,7 @@ export const TEXT_STYLES = {
   caption: createTextStyle(12, 16, 500),
   captionStrong: createTextStyle(12, 16, 700),
   overline: createTextStyle(12, 16, 700, { textTransform: 'uppercase', letterSpacing: 0.8 }),
-};
+});
 
 export function scaleTextStyle(variant, scale) {
   const { fontSize, lineHeight } = TEXT_STYLES[variant];
