@@ -23,17 +23,16 @@ const DetailButton = memo(function DetailButton({ exercise, onOpenDetail }) {
  * after the row's text, and the next keystroke can interrupt that render. Until then a recycled
  * row hides its previous thumbnail.
  */
-export function DeferredDetailButton({ exercise, onOpenDetail }) {
+export function DeferredDetailButton({ exercise, onOpenDetail, style }) {
   const deferredExercise = useDeferredValue(exercise, null);
   return (
-    <View style={[styles.container, deferredExercise !== exercise && styles.hidden]}>
+    <View style={[style, deferredExercise !== exercise && styles.hidden]}>
       {deferredExercise && <DetailButton exercise={deferredExercise} onOpenDetail={onOpenDetail} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE },
   hidden: { opacity: 0 },
   badge: { position: 'absolute', right: -5, bottom: -5 },
 });

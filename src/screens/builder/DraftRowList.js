@@ -9,7 +9,6 @@ import ReorderableList, {
 import { findExercise } from 'catalog/exercises';
 import { Card } from 'components/Card';
 import { ExerciseLabel } from 'components/exercise/ExerciseLabel';
-import { ExerciseThumbnail } from 'components/exercise/ExerciseThumbnail';
 import { Icon } from 'components/Icon';
 import { IconButton } from 'components/IconButton';
 import { LockIcon } from 'components/IconCircle';
@@ -53,7 +52,6 @@ function DraftRow({ exercise, positionLabel, onMove, onRemove }) {
           size={24}
           color={isDragged ? 'primaryForeground' : 'onSurfaceMuted'}
         />
-        <ExerciseThumbnail exercise={exercise} size={48} />
         <ExerciseLabel exercise={exercise} />
         {isLocked && <LockIcon size={24} />}
       </Pressable>

@@ -1,12 +1,13 @@
-import { WORKOUT_LIMITS } from '@quickfire/domain';
-import { useState } from 'react';
+import { WORKOUT_LIMITS, sortUnlockedFirst } from '@quickfire/domain';
+import { useMemo, useState } from 'react';
+import { EXERCISES } from 'catalog/exercises';
 import { Button } from 'components/Button';
 import { ScreenHeader } from 'components/headers';
 import { Screen } from 'components/Screen';
 import { showToast } from 'components/toast';
 import { useServices } from 'context/ServicesContext';
 import { formatCount } from 'format/quantities';
-import { useAccess } from 'hooks/membership';
+import { useAccess, useMembership } from 'hooks/membership';
 import { useDiscardGuard } from 'hooks/useDiscardGuard';
 import { ExerciseSearchList } from './ExerciseSearchList';
 import { ITEM_LIMIT_MESSAGE } from './itemLimit';
@@ -17,6 +18,8 @@ export function ExercisePickerScreen({ navigation, route }) {
   const { rows } = route.params;
   const { crypto } = useServices();
   const { isContentLocked, requireAccess } = useAccess();
+  const membership = useMembership();
+  const allExercises = useMemo(() => sortUnlockedFirst(EXERCISES, membership), [membership]);
   const [selectedIds, setSelectedIds] = useState([]);
   const closeAfterSave = useDiscardGuard(selectedIds.length > 0, {
     title: 'Discard your selection?',
@@ -56,6 +59,7 @@ export function ExercisePickerScreen({ navigation, route }) {
   return (
     <Screen header={<ScreenHeader isModal title="Add exercises" />} footer={footer}>
       <ExerciseSearchList
+        allExercises={allExercises}
         renderRow={(exercise) => (
           <PickerRow
             exercise={exercise}

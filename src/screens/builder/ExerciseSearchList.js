@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EXERCISES } from 'catalog/exercises';
 import { Button } from 'components/Button';
 import { ListCardCell } from 'components/ListCard';
 import { useContentPadding } from 'components/ScrollContent';
@@ -20,7 +19,8 @@ const ResultList = memo(function ResultList({ exercises, renderRow, onClearFilte
   const [scrolledExercises, setScrolledExercises] = useState(null);
 
   useEffect(() => {
-    listRef.current?.scrollToTop();
+    const list = listRef.current;
+    if (list.getAbsoluteLastScrollOffset() > 0) list.scrollToTop();
   }, [exercises]);
 
   const renderItem = useCallback(
@@ -56,15 +56,15 @@ const ResultList = memo(function ResultList({ exercises, renderRow, onClearFilte
   );
 });
 
-export function ExerciseSearchList({ renderRow }) {
+export function ExerciseSearchList({ allExercises, renderRow }) {
   const { exercises, query, muscleGroup, setQuery, setMuscleGroup, clearFilters } =
-    useExerciseFilter();
+    useExerciseFilter(allExercises);
   return (
     <>
       <View style={styles.search}>
         <TextField
           label="Search exercises"
-          placeholder={`Search ${EXERCISES.length} exercises`}
+          placeholder={`Search ${allExercises.length} exercises`}
           icon="search"
           value={query}
           onChangeText={setQuery}

@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { CheckCircle } from 'components/CheckCircle';
-import { ExerciseLabel } from 'components/exercise/ExerciseLabel';
+import { ExerciseText } from 'components/exercise/ExerciseLabel';
 import { LockIcon } from 'components/IconCircle';
-import { Row } from 'components/layout';
 import { Touchable } from 'components/Touchable';
 import { DeferredDetailButton } from './DeferredDetailButton';
 
+/** Each keystroke renders every visible row, so absolute positions replace wrapper views. */
 export const PickerRow = memo(function PickerRow({
   exercise,
   isSelected,
@@ -18,26 +18,33 @@ export const PickerRow = memo(function PickerRow({
     ? { 'aria-label': `${exercise.name}, locked` }
     : { role: 'checkbox', 'aria-label': exercise.name, 'aria-checked': isSelected };
   return (
-    <Row gap={0} style={styles.row}>
-      <DeferredDetailButton exercise={exercise} onOpenDetail={onOpenDetail} />
+    <>
+      <DeferredDetailButton
+        exercise={exercise}
+        onOpenDetail={onOpenDetail}
+        style={styles.thumbnail}
+      />
       <Touchable {...selectionProps} onPress={() => onToggle(exercise)} style={styles.selection}>
-        <ExerciseLabel exercise={exercise} />
-        {isLocked ? <LockIcon /> : <CheckCircle isChecked={isSelected} />}
+        <ExerciseText exercise={exercise} />
+        {isLocked ? (
+          <LockIcon style={styles.indicator} />
+        ) : (
+          <CheckCircle isChecked={isSelected} style={styles.indicator} />
+        )}
       </Touchable>
-    </Row>
+    </>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { paddingLeft: 12 },
+  thumbnail: { position: 'absolute', top: 0, bottom: 0, left: 12, justifyContent: 'center' },
   selection: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
+    justifyContent: 'center',
     minHeight: 74,
+    marginLeft: 68,
     paddingVertical: 9,
     paddingLeft: 12,
-    paddingRight: 16,
+    paddingRight: 52,
   },
+  indicator: { position: 'absolute', right: 16 },
 });

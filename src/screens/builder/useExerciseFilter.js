@@ -1,16 +1,11 @@
-import { createNameSearch, sortUnlockedFirst } from '@quickfire/domain';
+import { createNameSearch } from '@quickfire/domain';
 import { useCallback, useMemo, useState } from 'react';
-import { EXERCISES } from 'catalog/exercises';
-import { useMembership } from 'hooks/membership';
 
-export function useExerciseFilter() {
-  const membership = useMembership();
+/** Filters `allExercises` by name and muscle group, and keeps their order. */
+export function useExerciseFilter(allExercises) {
   const [query, setQuery] = useState('');
   const [muscleGroup, setMuscleGroup] = useState(null);
-  const searchByName = useMemo(
-    () => createNameSearch(sortUnlockedFirst(EXERCISES, membership)),
-    [membership],
-  );
+  const searchByName = useMemo(() => createNameSearch(allExercises), [allExercises]);
   const exercises = useMemo(
     () =>
       searchByName(query).filter(

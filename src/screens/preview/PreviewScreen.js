@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Button } from 'components/Button';
 import { ExerciseLabel } from 'components/exercise/ExerciseLabel';
-import { ExerciseThumbnail } from 'components/exercise/ExerciseThumbnail';
 import { ScreenHeader, SectionHeader } from 'components/headers';
 import { HeroScrollContent } from 'components/HeroScrollContent';
 import { LockIcon } from 'components/IconCircle';
@@ -49,7 +48,6 @@ export function PreviewScreen({ navigation, route }) {
               onPress={() => navigation.navigate('Exercise', { exerciseId: exercise.id })}
               style={styles.row}
             >
-              <ExerciseThumbnail exercise={exercise} size={48} />
               <ExerciseLabel exercise={exercise} />
               {isContentLocked(exercise) ? (
                 <LockIcon />
