@@ -70,3 +70,14 @@ test('the picker mounts only the rows near the viewport', async ({ addMember, op
   await phone.getControl('Jumping jacks', 'checkbox').waitFor();
   expect(await phone.getControl(/^About /).count()).toBeLessThan(40);
 });
+
+test('the picker scrolls to the top of new results', async ({ addMember, openPhone }) => {
+  const phone = await openPhone({ member: await addMember() });
+  await openExercisePicker(phone, 'Scrolled');
+  const firstRow = phone.getControl('Jumping jacks', 'checkbox');
+  await firstRow.hover();
+  await phone.page.mouse.wheel(0, 2000);
+  await expect(firstRow).toBeHidden();
+  await phone.fillField('Search exercises', 'a');
+  await expect(firstRow).toBeInViewport();
+});
