@@ -2,6 +2,6 @@ import { useImperativeHandle } from 'react';
 import { FlatList } from 'react-native';
 
 export function FlashList({ ref, maintainVisibleContentPosition, ...props }) {
-  useImperativeHandle(ref, () => ({ scrollToTop() {} }));
+  useImperativeHandle(ref, () => ({ getAbsoluteLastScrollOffset: () => 0, scrollToTop() {} }));
   return <FlatList {...props} />;
 }
